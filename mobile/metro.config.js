@@ -1,11 +1,10 @@
+const path = require('node:path');
+
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const inRepository = (folder) => path.join(__dirname, '..', folder);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // npm hoists the libraries to the root. The simulator is left out, so no phone bundle can contain it.
+  watchFolders: [inRepository('node_modules'), inRepository('core')],
+});
