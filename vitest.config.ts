@@ -22,7 +22,6 @@ export default defineConfig({
         test: {
           name: 'postgres',
           include: [serverTests],
-          env: { TEST_ENGINE: 'postgres' },
           globalSetup: 'server/test/support/postgresSetup.ts',
         },
       },
