@@ -1,0 +1,106 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled } from 'styled-components/native';
+
+import { color, sizes, space } from 'App/Theme';
+
+import { Button } from './Button';
+import { Stack } from './Layout';
+import { ErrorNote } from './States';
+import { Text } from './Text';
+
+interface DialogProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const Sheet = styled.View`
+  flex-shrink: 1;
+  align-self: center;
+  gap: ${space.m}px;
+  width: 100%;
+  max-width: 420px;
+  padding: ${space.m}px;
+  border-width: 1px;
+  border-radius: ${sizes.radius}px;
+  border-color: ${color('line')};
+  background-color: ${color('page')};
+`;
+
+export function Dialog({ visible, title, onClose, children }: DialogProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+
+  return (
+    <Modal
+      isVisible={visible}
+      aria-label={title}
+      animationIn="fadeIn"
+      animationOut="fadeOut"
+      animationInTiming={150}
+      animationOutTiming={150}
+      backdropTransitionOutTiming={1}
+      avoidKeyboard
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      style={{ paddingTop: top, paddingBottom: bottom }}
+    >
+      <Sheet>
+        <Text variant="heading" role="heading" aria-level={2}>
+          {title}
+        </Text>
+        {children}
+      </Sheet>
+    </Modal>
+  );
+}
+
+interface ConfirmDialogProps {
+  visible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+  danger?: boolean;
+  busy?: boolean;
+  confirmDisabled?: boolean;
+  /** Why the confirmed action failed. The dialog stays open for another try. */
+  error?: unknown;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Dialog visible={props.visible} title={props.title} onClose={props.onCancel}>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <Stack $gap="m">
+          <Text>{props.message}</Text>
+          {props.children}
+          <ErrorNote error={props.error} />
+          <Stack>
+            <Button
+              label={props.confirmLabel}
+              kind={props.danger ? 'danger' : 'primary'}
+              busy={props.busy}
+              disabled={props.confirmDisabled}
+              onPress={props.onConfirm}
+            />
+            <Button
+              label={props.cancelLabel ?? t('common.cancel')}
+              kind="secondary"
+              onPress={props.onCancel}
+            />
+          </Stack>
+        </Stack>
+      </ScrollView>
+    </Dialog>
+  );
+}

@@ -1,0 +1,9 @@
+import 'i18next';
+
+import type { Texts } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: Texts };
+  }
+}

@@ -1,0 +1,26 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { type Language, LANGUAGES } from '@beehive/core/languages';
+
+import { englishAreas } from './en';
+import { languageDetector } from './platform';
+
+export const i18n = createInstance();
+
+void i18n
+  .use(languageDetector)
+  .use(initReactI18next)
+  .init({
+    resources: {},
+    supportedLngs: LANGUAGES,
+    fallbackLng: 'en',
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
+
+for (const area of englishAreas) i18n.addResourceBundle('en', 'translation', area, true);
+
+export function currentLanguage(): Language {
+  return LANGUAGES.find((language) => language === i18n.language) ?? 'en';
+}

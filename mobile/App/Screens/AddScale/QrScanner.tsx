@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function QrScanner(_props: { onImei: (imei: string) => void }): ReactElement | null {
+  return null;
+}

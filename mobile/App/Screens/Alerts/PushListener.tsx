@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function PushListener(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import type { ScaleProps } from 'App/Navigation/routes';
+
+export function LocationScreen(_props: ScaleProps): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function RedeemCodeScreen(): ReactElement | null {
+  return null;
+}

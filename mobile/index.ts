@@ -1,0 +1,7 @@
+import { AppRegistry } from 'react-native';
+
+import { App } from 'App/App';
+
+import { name } from './app.json';
+
+AppRegistry.registerComponent(name, () => App);
