@@ -3,9 +3,9 @@ import { describe, expect, test } from 'vitest';
 
 import { imeiFromSerial } from '@beehive/core/imei';
 import { checkReadings } from '@beehive/core/reading';
+import { toSentReading } from '@beehive/core/sentReading';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@beehive/core/time';
 
-import { toSentReading } from '../src/gsm/modem';
 import { Hive } from '../src/hive/hive';
 import { SimulatedScale } from '../src/scale';
 

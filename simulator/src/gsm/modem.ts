@@ -1,7 +1,7 @@
-import type { DeviceCommand, FirmwareProgress, SentReading, StoreResult } from '@beehive/core/api/ingest';
-import { toKg } from '@beehive/core/decimal';
+import type { DeviceCommand, FirmwareProgress, StoreResult } from '@beehive/core/api/ingest';
 import { MAX_READINGS_PER_REQUEST } from '@beehive/core/limits';
 import type { Reading } from '@beehive/core/reading';
+import { toSentReading } from '@beehive/core/sentReading';
 
 import { sendReport, type Uplink } from '../client';
 import type { SimulatedScale } from '../scale';
@@ -23,10 +23,6 @@ export interface Exchange extends StoreResult {
 interface RunningUpdate {
   version: string;
   steps: AsyncGenerator<FirmwareProgress, void>;
-}
-
-export function toSentReading({ at, grossG, ...sensors }: Reading): SentReading {
-  return { measuredAt: new Date(at).toISOString(), grossKg: toKg(grossG), ...sensors };
 }
 
 /** A scale's GSM side. It speaks only the public protocol, and sends whatever the server has not acknowledged. */
