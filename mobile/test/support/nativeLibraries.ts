@@ -21,9 +21,12 @@ jest.mock('react-native-vision-camera', () => ({
     requestPermission: async () => true,
   })),
   useCameraDevice: jest.fn(() => ({ id: 'back', position: 'back' })),
+  useObjectOutput: jest.fn(() => ({})),
+  isScannedCode: (object) => 'value' in object,
   Camera: 'Camera',
 }));
-jest.mock('react-native-vision-camera-barcode-scanner', () => ({
-  CodeScanner: 'CodeScanner',
-  useBarcodeScannerOutput: jest.fn(() => ({})),
-}));
+jest.mock('react-native-vision-camera-barcode-scanner', () => {
+  if (require('react-native').Platform.OS === 'ios')
+    throw new Error('The barcode scanner is not linked on iOS');
+  return { CodeScanner: 'CodeScanner', useBarcodeScannerOutput: jest.fn(() => ({})) };
+});

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">BeehiveScale</string>
+    <string name="app_name">Beehive Scale</string>
 </resources>

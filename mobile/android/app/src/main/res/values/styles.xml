@@ -1,9 +1,7 @@
 <resources>
-
-    <!-- Base application theme. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <!-- The text cursor and the date picker -->
+        <item name="colorAccent">#A86A00</item>
     </style>
-
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="honey">#F8B132</color>
+</resources>
