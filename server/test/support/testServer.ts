@@ -58,7 +58,7 @@ export async function signInTo(url: string, email = `keeper${++serial}@example.o
   let code = '000000';
   if (mailDir) {
     await nobody.post('/auth/request', { email });
-    code = /\b\d{6}\b/.exec((await readMails(mailDir, email)).at(-1).text)[0];
+    code = (await readMails(mailDir, email)).at(-1)?.text?.match(/\b\d{6}\b/)?.[0] ?? 'none was mailed';
   }
   const { token, userId } = (await nobody.post('/auth/verify', { email, code })).body;
   const user = httpClient(url, token);
