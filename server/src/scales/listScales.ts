@@ -28,12 +28,13 @@ export async function listScales(db: Db, now: number, onlyId?: string): Promise<
           'batteryPct', m.battery_pct, 'signalDbm', m.signal_dbm)
         from measurements m where m.scale_id = s.id and m.measured_at = t.latest_at
       ) as latest,
-      null as today_yield_kg, null as today_yield_days,
+      y.yield_kg as today_yield_kg, y.days_covered as today_yield_days,
       '[]'::json as open_alerts
     from visible_scales v
     cross join cast(${isoTime(now)} as timestamptz) as now
     join scales s on s.id = v.id
     join scale_status t on t.scale_id = s.id
+    cross join daily_yield(s, (now at time zone s.time_zone)::date) y
     left join visible_scales parent on parent.id = s.parent_scale_id
     ${onlyId ? sql`where v.id = ${onlyId}` : sql``}
     order by v.role, s.created_at, s.name
