@@ -27,7 +27,7 @@ export interface Wire {
   write(bytes: Uint8Array): void;
 }
 
-function failureOf({ protocolVersion, reason }: Extract<Message, { kind: 'refusal' }>): Failure {
+function refusalFailure({ protocolVersion, reason }: Extract<Message, { kind: 'refusal' }>): Failure {
   if (reason === REFUSAL.sensorFault) return 'sensor_fault';
   return protocolVersion > PROTOCOL_VERSION ? 'newer_protocol' : 'refused';
 }
@@ -56,7 +56,7 @@ export class Exchange {
     this.silentMs = 0;
     if (outcome === 'partial') return;
     if (outcome === 'broken') return this.tryAgain();
-    if (outcome.kind === 'refusal') return this.end(failureOf(outcome));
+    if (outcome.kind === 'refusal') return this.end(refusalFailure(outcome));
 
     const step = this.question.take(outcome);
     if (step === 'done') this.end(null);

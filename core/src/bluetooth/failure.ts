@@ -2,6 +2,7 @@
 export type LinkFailure =
   | 'unsupported'
   | 'permission_denied'
+  | 'location_denied'
   | 'radio_off'
   | 'location_off'
   | 'scan_failed'
@@ -24,4 +25,10 @@ export class BluetoothError extends Error {
     this.name = 'BluetoothError';
     this.failure = failure;
   }
+}
+
+/** Anything but a `BluetoothError` is a fault of the program, and is thrown on. */
+export function failureOf(error: unknown): Failure {
+  if (error instanceof BluetoothError) return error.failure;
+  throw error;
 }

@@ -1,7 +1,96 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
+import { Stack } from 'App/Components/Layout';
+import { Page } from 'App/Components/Page';
+import { Panel } from 'App/Components/Panel';
+import { EmptyState } from 'App/Components/States';
+import { Text } from 'App/Components/Text';
 import type { ScaleProps } from 'App/Navigation/routes';
+import { useUploads } from 'App/Queries/uploads';
+import type { ScaleRadio } from 'App/Services/Bluetooth/ScaleRadio';
+import type { Command } from 'App/Services/Bluetooth/ScaleSession';
+import { radio as platformRadio } from 'App/Services/Bluetooth/radio';
 
-export function BluetoothScreen(_props: ScaleProps): ReactElement | null {
-  return null;
+import { ClockNote } from './ClockNote';
+import { CommandButtons } from './CommandButtons';
+import { ConnectionStatus } from './ConnectionStatus';
+import { HistoryPanel } from './HistoryPanel';
+import { Note } from './Note';
+import { ReplyPanel } from './ReplyPanel';
+import { UploadStatus } from './UploadStatus';
+import { useScaleSession } from './useScaleSession';
+
+function Session({ scale, radio }: ScaleProps & { radio: ScaleRadio }): ReactElement {
+  const { t } = useTranslation();
+  const session = useScaleSession(radio, scale);
+  const { connection, clockOffsetMs, asking, reply, history, latest } = useStore(session.store);
+  const uploads = useUploads().find(({ scaleId }) => scaleId === scale.id);
+  const isConnected = connection === 'connected';
+
+  const ask = (command: Command): void => void session.ask(command);
+
+  const replyPanel = reply && (
+    <ReplyPanel key="reply" scale={scale} reply={reply} onRetry={isConnected && !asking ? ask : undefined} />
+  );
+  const historyPanel = history && (
+    <Stack key="history" $gap="m">
+      <HistoryPanel
+        history={history}
+        isConnected={isConnected}
+        onResume={() => session.fetchHistory()}
+        onCancel={() => session.cancelHistory()}
+        onSaveAgain={() => session.saveHistory()}
+      >
+        {uploads && history.status !== 'running' && <UploadStatus uploads={uploads} />}
+        {scale.role === 'viewer' && <Note icon="eye-outline">{t('bluetooth.history.viewOnly')}</Note>}
+      </HistoryPanel>
+    </Stack>
+  );
+
+  return (
+    <Page>
+      {radio.isSimulated && (
+        <Text variant="small" tone="muted">
+          {t('bluetooth.simulated')}
+        </Text>
+      )}
+      <ConnectionStatus
+        connection={connection}
+        scaleName={scale.name}
+        onConnect={() => void session.connect()}
+      />
+      <CommandButtons
+        disabled={!isConnected}
+        asking={asking}
+        isFetchingHistory={history?.status === 'running'}
+        onAsk={ask}
+        onHistory={() => session.fetchHistory()}
+      />
+      <ClockNote offsetMs={clockOffsetMs} />
+      {/* What was asked last stands next to the buttons, where a small screen shows it. */}
+      {latest === 'reply' ? [replyPanel, historyPanel] : [historyPanel, replyPanel]}
+      {uploads && !history && (
+        <Panel label={t('bluetooth.upload.title')}>
+          <UploadStatus uploads={uploads} />
+        </Panel>
+      )}
+    </Page>
+  );
+}
+
+export function BluetoothScreen({ scale }: ScaleProps): ReactElement {
+  const { t } = useTranslation();
+  if (platformRadio) return <Session scale={scale} radio={platformRadio} />;
+
+  return (
+    <Page>
+      <EmptyState
+        icon="cellphone-wireless"
+        title={t('bluetooth.needsPhone')}
+        hint={t('bluetooth.needsPhoneHint')}
+      />
+    </Page>
+  );
 }

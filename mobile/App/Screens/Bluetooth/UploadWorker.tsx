@@ -1,5 +1,10 @@
-import type { ReactElement } from 'react';
+import { useEffect } from 'react';
 
-export function UploadWorker(): ReactElement | null {
+import { useUploadQueue } from 'App/Queries/uploads';
+
+/** Keeps the account's upload queue running, whichever screen is open. */
+export function UploadWorker(): null {
+  const queue = useUploadQueue();
+  useEffect(() => queue.start(), [queue]);
   return null;
 }

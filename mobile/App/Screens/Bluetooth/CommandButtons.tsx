@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+
+import { Button } from 'App/Components/Button';
+import type { Command } from 'App/Services/Bluetooth/ScaleSession';
+import { space } from 'App/Theme';
+
+const Grid = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  gap: ${space.s}px;
+`;
+
+const Cell = styled.View`
+  flex: 1 1 40%;
+`;
+
+interface CommandButtonsProps {
+  disabled: boolean;
+  asking: Command | null;
+  isFetchingHistory: boolean;
+  onAsk: (command: Command) => void;
+  onHistory: () => void;
+}
+
+export function CommandButtons({
+  disabled,
+  asking,
+  isFetchingHistory,
+  onAsk,
+  onHistory,
+}: CommandButtonsProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Grid>
+      {(['measure', 'history', 'version', 'settings'] as const).map((command) => (
+        <Cell key={command}>
+          <Button
+            label={t(`bluetooth.commands.${command}`)}
+            disabled={disabled}
+            busy={command === 'history' ? isFetchingHistory : command === asking}
+            onPress={command === 'history' ? onHistory : () => onAsk(command)}
+          />
+        </Cell>
+      ))}
+    </Grid>
+  );
+}

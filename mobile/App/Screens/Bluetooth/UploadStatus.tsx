@@ -1,0 +1,106 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from 'App/Components/Button';
+import { ConfirmDialog } from 'App/Components/Dialog';
+import { Stack } from 'App/Components/Layout';
+import { ProgressBar } from 'App/Components/ProgressBar';
+import { useFormat } from 'App/Hooks/useFormat';
+import { useOnline } from 'App/Hooks/useOnline';
+import { type ScaleUploads, useUploadQueue } from 'App/Queries/uploads';
+
+import { Note, Problem } from './Note';
+import { useCounted } from './useCounted';
+
+interface UploadStatusProps {
+  uploads: ScaleUploads;
+}
+
+function Waiting({ uploads: { waiting, receipt, activity } }: UploadStatusProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const counted = useCounted();
+  const queue = useUploadQueue();
+  const isOnline = useOnline();
+  const sent = receipt ? receipt.stored + receipt.duplicates + receipt.rejected : 0;
+
+  if (!isOnline)
+    return <Note icon="cloud-clock-outline">{t('bluetooth.upload.waiting', counted(waiting))}</Note>;
+  if (activity === 'backing_off') {
+    return (
+      <>
+        <Note icon="cloud-alert-outline">{t('bluetooth.upload.backingOff', counted(waiting))}</Note>
+        <Button label={t('common.retry')} kind="secondary" onPress={() => void queue.send()} />
+      </>
+    );
+  }
+  return (
+    <ProgressBar
+      label={t('bluetooth.upload.title')}
+      detail={t('bluetooth.history.progress', {
+        received: format.number(sent, 0),
+        total: format.number(sent + waiting, 0),
+      })}
+      fraction={activity === 'sending' && sent === 0 ? null : sent / (sent + waiting)}
+    />
+  );
+}
+
+function Refused({ uploads: { scaleId, refused } }: UploadStatusProps): ReactElement {
+  const { t } = useTranslation();
+  const counted = useCounted();
+  const queue = useUploadQueue();
+  const isOnline = useOnline();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const discard = useMutation({ mutationFn: () => queue.discardRefused(scaleId) });
+
+  return (
+    <>
+      <Problem>{t('bluetooth.upload.refused', counted(refused))}</Problem>
+      <Button
+        label={t('common.retry')}
+        kind="secondary"
+        disabled={!isOnline}
+        onPress={() => void queue.retryRefused()}
+      />
+      <Button label={t('bluetooth.upload.discard')} kind="danger" onPress={() => setIsConfirming(true)} />
+      <ConfirmDialog
+        visible={isConfirming}
+        title={t('bluetooth.upload.discardTitle')}
+        message={t('bluetooth.upload.discardMessage')}
+        confirmLabel={t('bluetooth.upload.discard')}
+        danger
+        busy={discard.isPending}
+        error={discard.error}
+        onConfirm={() => discard.mutate()}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+export function UploadStatus({ uploads }: UploadStatusProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const counted = useCounted();
+  const { waiting, refused, receipt } = uploads;
+
+  return (
+    <Stack>
+      {waiting > 0 && <Waiting uploads={uploads} />}
+      {receipt && waiting === 0 && (
+        <Note icon="cloud-check-outline">
+          {t('bluetooth.upload.receipt', {
+            stored: format.number(receipt.stored, 0),
+            duplicates: format.number(receipt.duplicates, 0),
+          })}
+        </Note>
+      )}
+      {receipt && receipt.rejected > 0 && (
+        <Problem>{t('bluetooth.upload.rejected', counted(receipt.rejected))}</Problem>
+      )}
+      {refused > 0 && <Refused uploads={uploads} />}
+    </Stack>
+  );
+}

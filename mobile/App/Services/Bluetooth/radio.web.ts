@@ -1,0 +1,3 @@
+import type { ScaleRadio } from './ScaleRadio';
+
+export const radio: ScaleRadio | null = null;
