@@ -17,7 +17,7 @@ function boundary(files, forbidden, message, ignores = []) {
 }
 
 export default defineConfig(
-  globalIgnores(['dist', 'data', 'mobile/web/dist*', 'mobile/android', 'mobile/ios']),
+  globalIgnores(['server/dist', 'data', 'mobile/web/dist*', 'mobile/android', 'mobile/ios']),
   js.configs.recommended,
   tseslint.configs.recommended,
   {
