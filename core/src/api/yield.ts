@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
 import { daySchema, instantSchema } from './fields';
+import { rangeDaySchema } from './series';
+
+export const WEEK_DAYS = 7;
+export const MAX_YIELD_DAYS = 5000;
+
+/** The scale's own days, both included. `to` is today by default, and `from` makes it a week. */
+export const yieldQuerySchema = z.object({ from: rangeDaySchema.optional(), to: rangeDaySchema.optional() });
 
 export const dayYieldSchema = z.object({
   day: daySchema,
@@ -17,3 +24,4 @@ export const dayYieldSchema = z.object({
 });
 
 export type DayYield = z.infer<typeof dayYieldSchema>;
+export type YieldQuery = z.infer<typeof yieldQuerySchema>;
