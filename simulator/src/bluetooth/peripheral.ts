@@ -29,7 +29,7 @@ export class Peripheral {
   }
 
   /** Null for a damaged request, which leaves a reply in progress running. */
-  answer(bytes: Uint8Array, mtu: number): Iterator<Uint8Array> | null {
+  answer(bytes: Uint8Array, mtu: number): Generator<Uint8Array> | null {
     const received = decodeRequest(bytes);
     return received && toFrames(bytes, this.messages(received.request), mtu);
   }

@@ -1,6 +1,7 @@
+import Bottleneck from 'bottleneck/light';
 import { BleManager, State } from 'react-native-ble-plx';
 
-import { BluetoothError } from '@beehive/core/bluetooth/failure';
+import { failureOf } from '@beehive/core/bluetooth/failure';
 import type { Link } from '@beehive/core/bluetooth/link';
 import { SECOND_MS } from '@beehive/core/time';
 
@@ -10,17 +11,22 @@ import { findScale, requirePoweredOn } from './bleScan';
 import { bestEffort, step } from './bleSteps';
 import { requirePermission } from './permission';
 
-const SETTLE_MS = SECOND_MS / 2;
+const SETTLE_MS = SECOND_MS / 4;
 
 // The library keeps one manager, made at first use. Making it at launch would raise iOS's permission prompt there.
 const bleManager = (): BleManager => new BleManager();
 
-/** A connection made while the last is still closing would be closed with it. */
+// A scan or connection begun while the last is still being released would be released with it.
+const attempts = new Bottleneck({ maxConcurrent: 1 });
 let settled: Promise<void> = Promise.resolve();
 
 function release(id: string): void {
-  void bestEffort(bleManager().cancelDeviceConnection(id));
-  settled = new Promise((resolve) => setTimeout(resolve, SETTLE_MS));
+  const cancelAndWait = (): Promise<void> => {
+    void bestEffort(bleManager().cancelDeviceConnection(id));
+    return new Promise((resolve) => setTimeout(resolve, SETTLE_MS));
+  };
+  // On Android the library begins connecting only after a check of its own, which a first cancel can overtake.
+  settled = cancelAndWait().then(cancelAndWait);
 }
 
 async function findAndConnect({ scale, listener, signal, onFound }: ConnectAttempt): Promise<Link> {
@@ -44,12 +50,11 @@ export const radio: ScaleRadio | null = {
   async connect(attempt) {
     await requirePermission();
     try {
-      return await findAndConnect(attempt);
+      return await attempts.schedule(findAndConnect, attempt);
     } catch (error) {
       // Android often fails a first connection with its catch-all GATT error 133. The cure: close, wait, scan again.
-      if (error instanceof BluetoothError && error.failure === 'connect_failed')
-        return findAndConnect(attempt);
-      throw error;
+      if (failureOf(error) !== 'connect_failed') throw error;
+      return attempts.schedule(findAndConnect, attempt);
     }
   },
 
