@@ -1,0 +1,82 @@
+import { sql } from 'kysely';
+
+import type { News, PushType } from '@beehive/core/api/notification';
+import type { Channel } from '@beehive/core/api/prefs';
+import type { Language } from '@beehive/core/languages';
+import { textsFor } from '@beehive/core/messages/texts';
+import { type NamedAlert, wordAlert } from '@beehive/core/messages/wordAlert';
+import { MINUTE_MS } from '@beehive/core/time';
+
+import { isoTime } from '../clock';
+import type { Db } from '../database/database';
+import { isWanted } from './outbox';
+
+/** Longer than a mail server may keep a sender waiting. If the sender dies, another takes over after this. */
+export const LEASE_MS = MINUTE_MS;
+
+export interface Message {
+  id: string;
+  userId: string;
+  email: string;
+  language: Language;
+  type: PushType;
+  scaleId: string | null;
+  alert: (NamedAlert & { isResolved: boolean }) | null;
+  news: News | null;
+  createdAt: string;
+  /** False if the recipient has since lost access to the scale or switched this type off. */
+  isWelcome: boolean;
+}
+
+/**
+ * Leases the most urgent messages that are due. It never waits for a lock: it passes over rows that another
+ * sender holds, and those of an account or scale that is being deleted.
+ */
+export async function claimMessages(
+  db: Db,
+  channel: Channel,
+  limit: number,
+  now: number,
+): Promise<Message[]> {
+  const { rows } = await sql<Message>`
+    with due as materialized (
+      select id, user_id, alert_id from outbox where channel = ${channel} and due_at <= ${isoTime(now)}
+      order by priority, due_at limit ${limit} for update skip locked
+    ), message as (
+      update outbox set due_at = ${isoTime(now + LEASE_MS)} where id = any(array(
+        select id from due
+        where exists (select from users where id = due.user_id for key share skip locked)
+          and (alert_id is null or exists (
+            select from scales where id = (select scale_id from alerts where id = due.alert_id)
+            for key share skip locked))))
+      returning *
+    )
+    select message.id, message.user_id, email, language, message.type, scale_id, message.created_at,
+      case when alerts.id is not null then json_build_object(
+        'type', alerts.type, 'payload', payload, 'scaleName', scales.name, 'isResolved', resolved_at is not null,
+        'utcOffsetMin', extract(epoch from named_at at time zone time_zone - named_at at time zone 'UTC') / 60
+      ) end as alert,
+      case when news.id is not null then json_build_object('title', title, 'body', body) end as news,
+      ${isWanted} and (alert_id is null or exists (
+        select from access where user_id = message.user_id and scale_id = scales.id and revoked_at is null
+      )) as is_welcome
+    from message
+    join users on users.id = message.user_id
+    left join news on news.id = message.news_id
+    left join alerts on alerts.id = message.alert_id
+    left join scales on scales.id = alerts.scale_id
+    cross join cast(coalesce(payload ->> 'lastReportAt', payload ->> 'measuredAt') as timestamptz) named_at
+    order by message.created_at, payload ->> 'measuredAt', priority
+  `.execute(db);
+  return rows;
+}
+
+export async function removeMessages(db: Db, messages: Message[]): Promise<void> {
+  await sql`delete from outbox where id = any(${messages.map(({ id }) => id)}::uuid[])`.execute(db);
+}
+
+export function wordMessage({ alert, news, language }: Message): { title: string; body: string } {
+  if (alert) return wordAlert(alert, language);
+  const texts = textsFor(language);
+  return news ?? { title: texts.title.test, body: texts.detail.test };
+}
