@@ -19,6 +19,7 @@ function project(platform) {
       '<rootDir>/test/support/nativeModules.ts',
       '<rootDir>/test/support/nativeLibraries.ts',
       '<rootDir>/test/support/phoneRuntime.ts',
+      '<rootDir>/test/support/fakeBlePlx.ts',
     ],
   };
 }

@@ -33,7 +33,7 @@ export class Colony {
     const broughtIn = ramp(hour, 8, 19);
     const waterKg = WATER_SHARE * gatheredKg * broughtIn * (1 - ramp(hour, 18, 24));
     const flying = weatherOfDay(day).sunshine * ramp(hour, 5.5, 9.5) * (1 - ramp(hour, 15, 20));
-    const hiveKg = 38 + 12 * chance(this.seed, -1);
+    const hiveKg = 44 + 10 * chance(this.seed, -1);
     return (
       hiveKg + storesKg + gatheredKg * broughtIn + waterKg - (eatenKg * hour) / 24 - FORAGERS_KG * flying
     );
@@ -48,10 +48,10 @@ export class Colony {
 
   private planCycle(cycle: number): ColonyDay[] {
     const strength = 0.7 + 0.6 * chance(this.seed, -2);
-    const flowStart = Math.floor(chance(this.seed, -3) * (CYCLE_DAYS - FLOW_DAYS));
+    const flowStart = Math.floor(chance(this.seed, -3) * CYCLE_DAYS);
     const gathered = Array.from({ length: CYCLE_DAYS }, (_, index) => {
       const day = cycle * CYCLE_DAYS + index;
-      const dayOfFlow = index - flowStart;
+      const dayOfFlow = (index - flowStart + CYCLE_DAYS) % CYCLE_DAYS;
       const bloom = 0.25 + 0.75 * ramp(dayOfFlow, 0, 8) * (1 - ramp(dayOfFlow, FLOW_DAYS - 8, FLOW_DAYS));
       return (
         BEST_DAY_KG * strength * bloom * weatherOfDay(day).sunshine * (0.8 + 0.4 * chance(this.seed, day))
