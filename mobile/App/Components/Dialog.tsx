@@ -59,7 +59,7 @@ export function Dialog({ visible, title, onClose, children }: DialogProps): Reac
   );
 }
 
-interface ConfirmDialogProps {
+export interface ConfirmDialogProps {
   visible: boolean;
   title: string;
   message: string;

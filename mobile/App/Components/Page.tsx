@@ -6,7 +6,6 @@ import {
   RefreshControl,
   type RefreshControlProps,
   ScrollView,
-  View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
@@ -14,7 +13,7 @@ import { styled, useTheme } from 'styled-components/native';
 import { useOnline } from 'App/Hooks/useOnline';
 import { color, space } from 'App/Theme';
 
-import { FormScrollView } from './FormScrollView';
+import { AboveKeyboard, FormScrollView } from './Keyboard';
 import { columnStyle } from './Layout';
 import { OfflineStrip } from './OfflineStrip';
 
@@ -32,22 +31,37 @@ const Ground = styled.View`
   background-color: ${color('page')};
 `;
 
+const Footer = styled.View`
+  gap: ${space.s}px;
+  padding: ${space.s}px ${space.m}px;
+  background-color: ${color('page')};
+`;
+
 const listStyle = { ...columnStyle, flexGrow: 1, padding: space.m };
 const contentStyle = { ...listStyle, gap: space.m };
-const footerStyle = { ...columnStyle, gap: space.s, paddingHorizontal: space.m, paddingVertical: space.s };
+// Leaves room for a field's hint or error, and for a footer.
+const KEYBOARD_CLEARANCE = 140;
 
 function Frame({ updatedAt, footer, children }: FrameProps & { children: ReactNode }): ReactElement {
   const { left, right, bottom } = useSafeAreaInsets();
-  const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
 
   return (
     <Ground
       role="main"
-      style={{ paddingLeft: left, paddingRight: right, paddingBottom: isAboveTabs ? 0 : bottom }}
+      style={{
+        paddingLeft: left,
+        paddingRight: right,
+        paddingBottom: tabBarHeight === undefined ? bottom : 0,
+      }}
     >
       <OfflineStrip updatedAt={updatedAt} />
       {children}
-      {footer ? <View style={footerStyle}>{footer}</View> : null}
+      {footer ? (
+        <AboveKeyboard offset={{ opened: tabBarHeight ?? bottom }}>
+          <Footer style={columnStyle}>{footer}</Footer>
+        </AboveKeyboard>
+      ) : null}
     </Ground>
   );
 }
@@ -95,7 +109,7 @@ export function Page({ children, onRefresh, form, scrollEnabled, ...frame }: Pag
 
   return (
     <Frame {...frame}>
-      {form ? <FormScrollView bottomOffset={space.xl * 2} {...scroll} /> : <ScrollView {...scroll} />}
+      {form ? <FormScrollView bottomOffset={KEYBOARD_CLEARANCE} {...scroll} /> : <ScrollView {...scroll} />}
     </Frame>
   );
 }

@@ -9,7 +9,7 @@ import { space } from 'App/Theme';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Inline } from './Layout';
+import { Notice } from './Notice';
 import { Text } from './Text';
 
 const Centre = styled.View`
@@ -76,10 +76,9 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
 export function ErrorNote({ error }: { error: unknown }): ReactElement | null {
   if (!error) return null;
   return (
-    <Inline role="alert" aria-live="polite" accessible>
-      <Icon name="alert-circle-outline" size={22} tone="danger" />
-      <Text tone="danger">{errorText(error)}</Text>
-    </Inline>
+    <Notice icon="alert-circle-outline" tone="danger">
+      {errorText(error)}
+    </Notice>
   );
 }
 

@@ -6,6 +6,8 @@ import { StatusBar } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useTheme } from 'styled-components/native';
 
+import { useAccountLanguage } from 'App/Queries/account';
+import { useLiveScales } from 'App/Queries/liveScales';
 import { AddScaleScreen } from 'App/Screens/AddScale/AddScaleScreen';
 import { AlertsScreen } from 'App/Screens/Alerts/AlertsScreen';
 import { PushListener } from 'App/Screens/Alerts/PushListener';
@@ -33,6 +35,18 @@ const ScaleRoute = withScale(ScaleTabs);
 const BluetoothRoute = withScale(BluetoothScreen);
 const SharingRoute = withScale(SharingScreen);
 const FirmwareRoute = withScale(FirmwareScreen);
+
+function WhileSignedIn(): ReactElement {
+  useLiveScales();
+  useAccountLanguage();
+
+  return (
+    <>
+      <UploadWorker />
+      <PushListener />
+    </>
+  );
+}
 
 export function AppNavigator(): ReactElement {
   const { t } = useTranslation();
@@ -91,8 +105,7 @@ export function AppNavigator(): ReactElement {
           <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: t('appName') }} />
         )}
       </Stack.Navigator>
-      {isSignedIn && <UploadWorker />}
-      {isSignedIn && <PushListener />}
+      {isSignedIn && <WhileSignedIn />}
     </NavigationContainer>
   );
 }

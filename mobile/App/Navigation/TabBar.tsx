@@ -1,5 +1,5 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
@@ -45,9 +45,14 @@ const Tab = styled(Touchable)<{ $selected: boolean }>`
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   return (
-    <Ground role="navigation" style={{ paddingBottom: insets.bottom }}>
+    <Ground
+      role="navigation"
+      style={{ paddingBottom: insets.bottom }}
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+    >
       <Tabs role="tablist" style={columnStyle}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof ScaleTabRoutes;

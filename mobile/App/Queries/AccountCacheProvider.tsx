@@ -1,18 +1,25 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { watchConnectivity } from 'App/Services/connectivity';
-import { onSignOut, restoreSession, useSession } from 'App/Services/session';
+import { restoreSession, useSession } from 'App/Services/session';
 
 import { queryClient } from './client';
+import { keepCacheSaved, restoreSavedCache } from './savedCache';
 
-onSignOut(() => queryClient.clear());
-
+/** Holds the first screen back until the session and its saved answers are read, so that it opens with figures. */
 export function AccountCacheProvider({ children }: { children: ReactNode }): ReactElement | null {
-  const { isRestored, serverUrl } = useSession();
+  const { session, serverUrl } = useSession();
+  const [isReady, setIsReady] = useState(false);
+  const userId = session?.userId;
 
-  useEffect(() => void restoreSession(), []);
-  useEffect(() => watchConnectivity(serverUrl), [serverUrl]);
+  useEffect(() => {
+    // Storage that can't be read costs a sign-in or a fetch, and must not keep the app from opening.
+    const open = (): void => setIsReady(true);
+    restoreSession().then(restoreSavedCache).then(open, open);
+  }, []);
+  useEffect(() => (isReady && userId ? keepCacheSaved() : undefined), [isReady, userId]);
+  useEffect(() => (serverUrl ? watchConnectivity(serverUrl) : undefined), [serverUrl]);
 
-  return isRestored ? <QueryClientProvider client={queryClient}>{children}</QueryClientProvider> : null;
+  return isReady ? <QueryClientProvider client={queryClient}>{children}</QueryClientProvider> : null;
 }

@@ -11,7 +11,7 @@ export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       staleTime: 10 * SECOND_MS,
-      // Entries stay for offline use until the saved cache's size limit pushes them out.
+      // An answer that is collected would also leave the saved cache, and be missing offline.
       gcTime: Infinity,
       retry: (failures, error) => failures < 2 && !isRefusal(error),
     },

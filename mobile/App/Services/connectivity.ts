@@ -9,15 +9,19 @@ export function watchConnectivity(serverUrl: string): () => void {
   NetInfo.configure({
     reachabilityUrl: `${serverUrl}/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.status === 200,
+    reachabilityTest: async ({ status }) => {
+      onlineManager.setOnline(status === 200);
+      return status === 200;
+    },
     reachabilityShortTimeout: 3 * SECOND_MS,
     // The phone's own verdict is about the internet, which says nothing about our server.
     useNativeReachability: false,
   });
   // Takes the place of react-query's own listener, which trusts the browser's word.
   onlineManager.setEventListener(() => undefined);
+  // Android passes its own verdict on in spite of that setting, so only the probe may say "online".
   const stopProbing = NetInfo.addEventListener(({ isInternetReachable }) => {
-    if (isInternetReachable != null) onlineManager.setOnline(isInternetReachable);
+    if (isInternetReachable === false) onlineManager.setOnline(false);
   });
   const foreground = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');

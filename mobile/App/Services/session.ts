@@ -51,7 +51,7 @@ export function chooseServer(serverUrl: string): void {
 export async function startSession(session: Session): Promise<void> {
   await secrets.write(SERVER_KEY, useSession.getState().serverUrl);
   await secrets.write(SESSION_KEY, JSON.stringify(session));
-  useSession.setState({ session, signOutReason: null });
+  useSession.setState({ isRestored: true, session, signOutReason: null });
 }
 
 export async function endSession(reason: SignOutReason): Promise<void> {

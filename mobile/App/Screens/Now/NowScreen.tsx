@@ -3,26 +3,29 @@ import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { HiveWeight } from 'App/Components/Figures';
 import { Page } from 'App/Components/Page';
-import { Panel } from 'App/Components/Panel';
 import { Row } from 'App/Components/Row';
+import { freshnessOf } from 'App/Components/ScaleStatus/freshness';
+import { useNow } from 'App/Hooks/useNow';
 import type { ScaleProps } from 'App/Navigation/routes';
-import { refreshScales } from 'App/Queries/scales';
+import { refreshScales, useScales } from 'App/Queries/scales';
 import { AlertsRow } from 'App/Screens/Alerts/AlertsRow';
 import { WorkPauseRow } from 'App/Screens/Alerts/WorkPauseRow';
 
+import { NowCard } from './NowCard';
 import { ShareImageRow } from './ShareImageRow';
 
 export function NowScreen({ scale }: ScaleProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const cardRef = useRef<View>(null);
+  const { dataUpdatedAt } = useScales();
+  const now = useNow();
 
   return (
     <Page onRefresh={() => refreshScales(scale.id)}>
       <View ref={cardRef} collapsable={false}>
-        <Panel>{scale.latest && <HiveWeight kg={scale.latest.grossKg} large />}</Panel>
+        <NowCard scale={scale} freshness={freshnessOf(scale, now, dataUpdatedAt)} now={now} />
       </View>
       <View>
         <Row

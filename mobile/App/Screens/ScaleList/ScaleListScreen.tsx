@@ -1,33 +1,84 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
 
 import { Button } from 'App/Components/Button';
-import { Page } from 'App/Components/Page';
-import { Row } from 'App/Components/Row';
-import { QueryState } from 'App/Components/States';
+import { Fill } from 'App/Components/Layout';
+import { ListPage } from 'App/Components/Page';
+import { freshnessOf } from 'App/Components/ScaleStatus/freshness';
+import { EmptyState, ErrorNote, QueryState } from 'App/Components/States';
+import { useNow } from 'App/Hooks/useNow';
+import { useOnline } from 'App/Hooks/useOnline';
 import type { ScreenProps } from 'App/Navigation/routes';
 import { useScales } from 'App/Queries/scales';
 import { PendingUploads } from 'App/Screens/Bluetooth/PendingUploads';
+import { space } from 'App/Theme';
+
+import { ScaleCard } from './ScaleCard';
+import { nestScales } from './nesting';
+
+const Actions = styled.View`
+  flex-direction: row;
+  gap: ${space.s}px;
+`;
 
 export function ScaleListScreen({ navigation }: ScreenProps<'ScaleList'>): ReactElement {
   const { t } = useTranslation();
   const scales = useScales();
+  const isOnline = useOnline();
+  const now = useNow();
+  const { data, dataUpdatedAt } = scales;
+  const cards = useMemo(() => nestScales(data ?? []), [data]);
+
+  const open = useCallback((scaleId: string) => navigation.navigate('Scale', { scaleId }), [navigation]);
 
   return (
-    <Page>
-      <PendingUploads />
-      <QueryState query={scales}>
-        {(list) =>
-          list.map(({ id, name }) => (
-            <Row key={id} title={name} onPress={() => navigation.navigate('Scale', { scaleId: id })} />
-          ))
-        }
-      </QueryState>
-      <Button
-        label={t('titles.redeemCode')}
-        kind="secondary"
-        onPress={() => navigation.navigate('RedeemCode')}
-      />
-    </Page>
+    <ListPage
+      data={cards}
+      keyExtractor={({ scale }) => scale.id}
+      renderItem={({ item }) => (
+        <ScaleCard
+          {...item}
+          freshness={freshnessOf(item.scale, now, dataUpdatedAt)}
+          now={now}
+          onOpen={open}
+        />
+      )}
+      initialNumToRender={7}
+      windowSize={7}
+      onRefresh={scales.refetch}
+      ListHeaderComponent={
+        <>
+          {data && isOnline && <ErrorNote error={scales.error} />}
+          <PendingUploads />
+        </>
+      }
+      ListEmptyComponent={
+        <QueryState query={scales}>
+          {() => (
+            <EmptyState icon="beehive-outline" title={t('scaleList.empty')} hint={t('scaleList.emptyHint')} />
+          )}
+        </QueryState>
+      }
+      footer={
+        <Actions>
+          <Fill>
+            <Button
+              label={t('titles.addScale')}
+              disabled={!isOnline}
+              onPress={() => navigation.navigate('AddScale')}
+            />
+          </Fill>
+          <Fill>
+            <Button
+              label={t('titles.redeemCode')}
+              kind="secondary"
+              disabled={!isOnline}
+              onPress={() => navigation.navigate('RedeemCode')}
+            />
+          </Fill>
+        </Actions>
+      }
+    />
   );
 }

@@ -1,0 +1,147 @@
+import type { Page } from 'playwright-core';
+import { expect, test } from 'vitest';
+
+import { imeiFromSerial } from '@beehive/core/imei';
+import { DAY_MS, MINUTE_MS } from '@beehive/core/time';
+import { httpClient } from '@beehive/server/testing/testServer';
+
+import { accessibilityFaults, openPortal, openTab, press, see, seeValue } from './support/portal';
+import { serverForFile } from './support/server';
+import { choose, field, nextPoll } from './support/steps';
+
+const server = await serverForFile();
+const ago = (ms: number) => new Date(server.clock.now() - ms).toISOString();
+const card = (page: Page, name: string) => page.getByRole('button', { name });
+
+test('a card holds every figure, and auxiliaries stand under their main scale', async () => {
+  const user = await server.signIn();
+  const main = await user.addScale({ name: 'Linden meadow' });
+  await user.addScale({ name: 'Acacia <b>slope</b> 🐝' });
+  const auxiliary = await user.addScale({ name: 'Hive 2', parentScaleId: main.id });
+  await main.report([
+    { measuredAt: ago(DAY_MS), grossKg: 54.2 },
+    { measuredAt: ago(6 * MINUTE_MS), grossKg: 55.4, batteryPct: 82, signalDbm: -87 },
+  ]);
+  await auxiliary.report([{ measuredAt: ago(2 * DAY_MS), grossKg: 38.1 }]);
+  const page = await openPortal(server, { user });
+
+  await see(page, 'Linden meadow');
+  expect(await card(page, 'Linden meadow').innerText()).toMatch(
+    /55\.4.*\+1\.2\skg.*82%.*−87\sdBm.*[67] min ago/s,
+  );
+  expect(await card(page, 'Hive 2').innerText()).toMatch(/38\.1.*–.*Silent for 2 days/s);
+  expect(await card(page, 'Acacia <b>slope</b> 🐝').innerText()).toContain('No readings yet');
+  const [first, second] = await Promise.all(
+    ['Linden', 'Hive 2'].map((name) => card(page, name).boundingBox()),
+  );
+  expect(second.x).toBeGreaterThan(first.x);
+  expect(second.y).toBeCloseTo(first.y + first.height + 8);
+  expect(await accessibilityFaults(page)).toEqual([]);
+});
+
+test('a new reading and its open alert appear without a tap', async () => {
+  const user = await server.signIn();
+  const scale = await user.addScale();
+  await scale.report([{ measuredAt: ago(5 * MINUTE_MS), grossKg: 44.8 }]);
+  const page = await openPortal(server, { user });
+  await see(page, '44.8');
+
+  await scale.report([{ grossKg: 41.8 }]);
+  await nextPoll(page);
+
+  await see(page, '41.8');
+  expect(await card(page, '41.8').first().innerText()).toContain('Sudden weight loss');
+});
+
+test('Now shows zero as a value and a missing sensor as a dash', async () => {
+  const user = await server.signIn();
+  const scale = await user.addScale();
+  await scale.report([{ grossKg: 40, tempInC: -127, tempOutC: 0, humidityPct: 58 }]);
+  const page = await openPortal(server, { user, path: `${scale.path}/now` });
+
+  await seeValue(page, 'Inside', '–');
+  await seeValue(page, 'Outside', '0.0 °C');
+  await seeValue(page, 'Humidity', '58%');
+  await see(page, "Today's yield: –");
+  expect(await accessibilityFaults(page)).toEqual([]);
+});
+
+test("adds a scale in the phone's zone, with a key that works and is saved nowhere", async () => {
+  const user = await server.signIn();
+  const main = await user.addScale();
+  const imei = imeiFromSerial(900_001);
+  const page = await openPortal(server, { user, timezoneId: 'Europe/Athens' });
+  await press(page, 'Add scale');
+  await field(page, 'IMEI').fill(`${imei.slice(0, 2)}-${imei.slice(2, 8)} ${imei.slice(8)}`);
+  await field(page, 'Name').fill('Hive 2');
+  await choose(page, 'Main scale', 'Linden meadow');
+  expect(await accessibilityFaults(page)).toEqual([]);
+  await press(page, 'Add scale');
+
+  const key = await page.getByTestId('device-key').innerText();
+  await httpClient(server.url, key).post('/ingest', { imei, readings: [{ grossKg: 33.3 }] });
+  await press(page, 'Done');
+  await nextPoll(page);
+
+  await see(page, '33.3');
+  expect((await user.get('/scales')).body).toContainEqual(
+    expect.objectContaining({ imei, timeZone: 'Europe/Athens', parentScaleId: main.id }),
+  );
+  expect(JSON.stringify(await page.context().storageState({ indexedDB: true }))).not.toContain(key);
+});
+
+test('says whose an IMEI already is, and keeps what was typed', async () => {
+  const user = await server.signIn();
+  const own = await user.addScale();
+  const foreign = await (await server.signIn()).addScale();
+  const page = await openPortal(server, { user, path: '/add-scale' });
+  await field(page, 'Name').fill('Hive 2');
+
+  await field(page, 'IMEI').fill(foreign.imei);
+  await press(page, 'Add scale');
+  await see(page, 'Scale already registered');
+  await field(page, 'IMEI').fill(own.imei);
+  await press(page, 'Add scale');
+  await see(page, 'You already have this scale: Linden meadow');
+
+  expect(await field(page, 'Name').inputValue()).toBe('Hive 2');
+});
+
+test("reload and the browser's back button keep their place", async () => {
+  const user = await server.signIn();
+  const scale = await user.addScale();
+  const page = await openPortal(server, { user });
+  await press(page, 'Linden meadow');
+  await openTab(page, 'Settings');
+  await page.waitForURL(`**/app${scale.path}/settings`);
+
+  await page.reload();
+  expect(await field(page, 'Name').inputValue()).toBe('Linden meadow');
+  await page.goBack();
+  await see(page, 'My scales');
+});
+
+test('a scale that is removed elsewhere while open leads back to the list', async () => {
+  const user = await server.signIn();
+  const scale = await user.addScale();
+  const page = await openPortal(server, { user, path: `${scale.path}/now` });
+  await see(page, 'No readings yet');
+
+  await user.delete(scale.path);
+  await nextPoll(page);
+
+  await see(page, 'No scales yet');
+  expect(page.url()).not.toContain(scale.id);
+});
+
+test('a list of 200 scales draws only the cards near the view, and scrolls to the last', async () => {
+  const user = await server.signIn();
+  for (let number = 101; number <= 300; number++) await user.addScale({ name: `Hive ${number}` });
+  const page = await openPortal(server, { user });
+  await see(page, 'Hive 101');
+
+  await page.mouse.move(200, 400);
+  while (!(await page.getByText('Hive 300').isVisible())) await page.mouse.wheel(0, 1500);
+
+  expect(await page.getByText(/^Hive \d+$/).count()).toBeLessThan(100);
+});

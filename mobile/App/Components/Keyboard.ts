@@ -1,0 +1,4 @@
+export {
+  KeyboardStickyView as AboveKeyboard,
+  KeyboardAwareScrollView as FormScrollView,
+} from 'react-native-keyboard-controller';
