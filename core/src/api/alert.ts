@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { daySchema, instantSchema } from './fields';
+import { parseInstant } from '../reading';
+import { daySchema, instantSchema, typedNumber } from './fields';
 
 export const ALERT_TYPES = [
   'sudden_loss',
@@ -42,6 +43,8 @@ const payloadSchemas = {
     day: daySchema,
     netKg: z.number().nullable(),
     yieldKg: z.number().nullable(),
+    /** How many days `yieldKg` covers: more than one after a gap. */
+    daysCovered: z.number().nullish(),
     tempInC: z.number().nullable(),
     tempOutC: z.number().nullable(),
   }),
@@ -61,7 +64,7 @@ const recordSchema = z.object({
   resolvedAt: instantSchema.nullable(),
   /** Set while the owner's hold keeps a loss alert from being sent. */
   heldUntil: instantSchema.nullable(),
-  /** The scale's offset from UTC at `payload.measuredAt`. */
+  /** The scale's offset from UTC at `payload.measuredAt`, or for a silent scale at `payload.lastReportAt`. */
   utcOffsetMin: z.number(),
 });
 
@@ -70,3 +73,26 @@ export type Alert = z.infer<typeof recordSchema> & AlertEvent;
 export const alertSchema = z.union(
   ALERT_TYPES.map((type) => recordSchema.extend({ type: z.literal(type), payload: payloadSchemas[type] })),
 ) as z.ZodType<Alert>;
+
+export const MAX_ALERTS_PER_PAGE = 1000;
+
+const boundSchema = z
+  .string()
+  .transform(parseInstant)
+  .pipe(z.number('must be a time with a zone, like 2026-06-01T12:00:00Z'));
+
+/** Lists run newest first. For the next page, pass the last alert's id as `before`. */
+export const alertQuerySchema = z.object({
+  limit: typedNumber({ min: 1, max: MAX_ALERTS_PER_PAGE }, 0).default(MAX_ALERTS_PER_PAGE),
+  before: z.uuid('must be the id of an alert').optional(),
+  /** Bounds on `payload.measuredAt`, both included. */
+  from: boundSchema.optional(),
+  to: boundSchema.optional(),
+  types: z
+    .string()
+    .transform((list) => list.split(',').map((type) => type.trim().toLowerCase()))
+    .pipe(z.array(z.enum(ALERT_TYPES, `must be one of ${ALERT_TYPES.join(', ')}`)))
+    .optional(),
+});
+
+export type AlertQuery = z.infer<typeof alertQuerySchema>;

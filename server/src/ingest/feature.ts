@@ -1,3 +1,5 @@
+import type { FastifyRequest } from 'fastify';
+
 import { backfillSchema, reportReplySchema, reportSchema, storeResultSchema } from '@beehive/core/api/ingest';
 import { MAX_READINGS_PER_REQUEST } from '@beehive/core/limits';
 import { checkReadings } from '@beehive/core/reading';
@@ -6,23 +8,42 @@ import { isoTime } from '../clock';
 import { asOwner } from '../database/asUser';
 import type { Feature } from '../feature';
 import { bearerToken } from '../http/callers';
+import { ApiError } from '../http/errors';
 import { idParams } from '../http/params';
 import { hashSecret } from '../secrets';
 import { groupCommit } from './groupCommit';
-import { type Receipt, storeUploads, type Upload } from './storeUploads';
+import { ingestGroup } from './pipeline';
+import type { Receipt, Upload } from './upload';
 
-export const ingest: Feature = (app, { database, clock }) => {
+/** SQLSTATE classes: bad data, a broken constraint, a deadlock, a size limit, an error raised by a trigger. */
+const ROW_FAULT = /^(22|23|40|54|P0)...$/;
+
+function mayBeOneItemsFault(error: unknown): boolean {
+  const { code = '' } = error as { code?: string };
+  return error instanceof TypeError || error instanceof RangeError || ROW_FAULT.test(code);
+}
+
+async function requireKey(request: FastifyRequest): Promise<void> {
+  if (bearerToken(request)) return;
+  throw new ApiError(401, 'missing_device_key', 'Send the device key as "Authorization: Bearer <key>"');
+}
+
+export const ingest: Feature = (app, { database, clock, settings }) => {
   const submit = groupCommit<Upload, Receipt>({
-    concurrency: 1,
+    concurrency: database.concurrency,
     maxSize: MAX_READINGS_PER_REQUEST,
-    sizeOf: ({ readings }) => readings.length + 1,
-    commit: (uploads) => database.db.transaction().execute((db) => storeUploads(db, uploads, clock.now())),
+    sizeOf: ({ checked }) => checked.accepted.length + 10,
+    keyOf: ({ imei }) => imei,
+    commit: (uploads) =>
+      database.db.transaction().execute((db) => ingestGroup(db, uploads, clock.now(), !settings.standIn)),
+    mayBeOneItemsFault,
   });
 
   app.post(
     '/ingest',
     {
       config: { caller: 'anyone' },
+      onRequest: requireKey,
       schema: {
         summary: "A scale's report, with its device key as the bearer token",
         body: reportSchema,
@@ -31,17 +52,14 @@ export const ingest: Feature = (app, { database, clock }) => {
     },
     async (request) => {
       const report = request.body;
-      const { accepted, rejected } = checkReadings(report.readings, clock.now());
-      const device = { keyHash: hashSecret(bearerToken(request)), report };
-      const { stored, settings } = await submit({ imei: report.imei, readings: accepted, device });
-      return {
-        stored,
-        duplicates: accepted.length - stored,
-        rejected,
-        serverTime: isoTime(clock.now()),
-        settings,
-        commands: [],
-      };
+      const { result, ...forDevice } = await submit({
+        source: 'gsm',
+        imei: report.imei,
+        keyHash: hashSecret(bearerToken(request)),
+        report,
+        checked: checkReadings(report.readings, clock.now()),
+      });
+      return { ...result, serverTime: isoTime(clock.now()), ...forDevice };
     },
   );
 
@@ -56,12 +74,12 @@ export const ingest: Feature = (app, { database, clock }) => {
       },
     },
     async (request) => {
+      const scaleId = request.params.id;
       const { imei } = await asOwner(database, request, (db) =>
-        db.selectFrom('scales').select('imei').where('id', '=', request.params.id).executeTakeFirstOrThrow(),
+        db.selectFrom('scales').select('imei').where('id', '=', scaleId).executeTakeFirstOrThrow(),
       );
-      const { accepted, rejected } = checkReadings(request.body.readings, clock.now());
-      const { stored } = await submit({ imei, readings: accepted });
-      return { stored, duplicates: accepted.length - stored, rejected };
+      const checked = checkReadings(request.body.readings, clock.now());
+      return (await submit({ source: 'ble_backfill', imei, scaleId, checked })).result;
     },
   );
 };

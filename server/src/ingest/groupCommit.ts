@@ -3,12 +3,17 @@ export interface GroupCommitOptions<Item, Result> {
   /** A group closes once the sizes of its items reach this, which keeps its transaction short. */
   maxSize: number;
   sizeOf(item: Item): number;
+  /** Items with one key are committed in the order in which they came. */
+  keyOf(item: Item): string;
   /** Commits the items together and gives each one's result, or the error that refuses it, in order. */
   commit(items: Item[]): Promise<(Result | Error)[]>;
+  /** Whether a commit that threw this was surely rolled back, and might pass without one of its items. */
+  mayBeOneItemsFault(error: unknown): boolean;
 }
 
 interface Waiting<Item, Result> {
   item: Item;
+  key: string;
   resolve(result: Result): void;
   reject(error: unknown): void;
 }
@@ -17,33 +22,51 @@ interface Waiting<Item, Result> {
 export function groupCommit<Item, Result>(
   options: GroupCommitOptions<Item, Result>,
 ): (item: Item) => Promise<Result> {
-  const waiting: Waiting<Item, Result>[] = [];
+  type Group = Waiting<Item, Result>[];
+  let waiting: Group = [];
+  const busyKeys = new Set<string>();
   let workers = 0;
 
-  const takeGroup = (): Waiting<Item, Result>[] => {
+  const takeGroup = (): Group => {
+    const group: Group = [];
     let size = 0;
-    const last = waiting.findIndex(({ item }) => (size += options.sizeOf(item)) >= options.maxSize);
-    return waiting.splice(0, last < 0 ? waiting.length : last + 1);
+    waiting = waiting.filter((entry) => {
+      if (size >= options.maxSize || busyKeys.has(entry.key)) return true;
+      size += options.sizeOf(entry.item);
+      group.push(entry);
+      return false;
+    });
+    return group;
+  };
+
+  /** Halves a group that fails until the item at fault stands alone. */
+  const settle = async (group: Group): Promise<void> => {
+    try {
+      const results = await options.commit(group.map(({ item }) => item));
+      results.forEach((result, index) =>
+        result instanceof Error ? group[index]?.reject(result) : group[index]?.resolve(result),
+      );
+    } catch (error) {
+      if (group.length === 1 || !options.mayBeOneItemsFault(error)) {
+        return group.forEach(({ reject }) => reject(error));
+      }
+      await settle(group.slice(0, group.length >> 1));
+      await settle(group.slice(group.length >> 1));
+    }
   };
 
   const work = async (): Promise<void> => {
-    while (waiting.length > 0) {
-      const group = takeGroup();
-      try {
-        const results = await options.commit(group.map(({ item }) => item));
-        results.forEach((result, index) =>
-          result instanceof Error ? group[index]?.reject(result) : group[index]?.resolve(result),
-        );
-      } catch (error) {
-        for (const { reject } of group) reject(error);
-      }
+    for (let group = takeGroup(); group.length > 0; group = takeGroup()) {
+      for (const { key } of group) busyKeys.add(key);
+      await settle(group);
+      for (const { key } of group) busyKeys.delete(key);
     }
     workers--;
   };
 
   return (item) =>
     new Promise((resolve, reject) => {
-      waiting.push({ item, resolve, reject });
+      waiting.push({ item, key: options.keyOf(item), resolve, reject });
       if (workers >= options.concurrency) return;
       workers++;
       setImmediate(work);

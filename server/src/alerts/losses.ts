@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+
+import { toKg } from '@beehive/core/decimal';
+import { DAY_MS, MINUTE_MS } from '@beehive/core/time';
+
+import { isoTime } from '../clock';
+import type { AlertLog } from './alertLog';
+import { afterExpectedReport } from './rhythm';
+import { gradualLoss, peaksAfter } from './rules/gradualLoss';
+import { suddenLoss } from './rules/suddenLoss';
+import { wholeMinutes } from './rules/wholeMinutes';
+import type { Drop, LossType, OpenLoss, WatchedScale, Weighing } from './watchedScale';
+
+const SAME_EVENT_MIN = 120;
+const PUT_TOGETHER_MIN = 30;
+const SEND_WITHIN_MS = DAY_MS;
+/** Weight regained later than this is new honey, not the old weight coming back. */
+const COMES_BACK_WITHIN_MS = 7 * DAY_MS;
+/** A new low by less than this share of the threshold is noise, and leaves the alert's figures alone. */
+const NOISE_SHARE = 0.1;
+
+function record(log: AlertLog, scale: WatchedScale, loss: OpenLoss): void {
+  const { alertId: id, type, from, to, heldUntil } = loss;
+  const payload = {
+    measuredAt: isoTime(loss.raisedAt),
+    fromKg: toKg(from.grossG),
+    toKg: toKg(to.grossG),
+    lossKg: toKg(from.grossG - to.grossG),
+    minutes: Math.max(1, Math.round((to.at - from.at) / MINUTE_MS)),
+  };
+  log.record({ id, scaleId: scale.id, eventId: id, type, payload, heldUntil });
+}
+
+function raise(log: AlertLog, scale: WatchedScale, type: LossType, drop: Drop, now: number): void {
+  const loss: OpenLoss = {
+    ...drop,
+    alertId: randomUUID(),
+    type,
+    raisedAt: drop.to.at,
+    backAtG: drop.from.grossG - scale.lossThresholdG / 2,
+    toSend: now - drop.to.at < SEND_WITHIN_MS,
+    heldUntil: null,
+  };
+  scale.memory.losses.push(loss);
+  record(log, scale, loss);
+}
+
+function closeLosses(log: AlertLog, { id, memory }: WatchedScale, { at, grossG }: Weighing): void {
+  memory.losses = memory.losses.filter((loss) => {
+    if (at - loss.raisedAt > COMES_BACK_WITHIN_MS && !loss.toSend) return false;
+    if (grossG >= loss.backAtG) log.resolve(id, loss.alertId, at);
+    return grossG < loss.backAtG;
+  });
+}
+
+/**
+ * The loss that a drop at `at` would be part of. A hive that was opened, put together lighter and then left for
+ * half an hour has ended its event, so that a swarm or a theft after an inspection gets an alert of its own.
+ */
+function ongoingLoss({ memory }: WatchedScale, at: number): OpenLoss | undefined {
+  const loss = memory.losses.at(-1);
+  if (!loss || wholeMinutes(loss.raisedAt, at) > SAME_EVENT_MIN) return undefined;
+  const previousAt = memory.peaks.at(-1)?.at ?? at;
+  return wholeMinutes(loss.risenAt ?? previousAt, previousAt) < PUT_TOGETHER_MIN ? loss : undefined;
+}
+
+/** Runs both loss rules on the next reading, with one alert for one event. */
+export function followWeight(log: AlertLog, scale: WatchedScale, weighing: Weighing, now: number): void {
+  const { memory, lossThresholdG } = scale;
+  closeLosses(log, scale, weighing);
+  const ongoing = ongoingLoss(scale, weighing.at);
+  const sudden = suddenLoss(memory.peaks.at(-1), weighing, lossThresholdG);
+  const drop = sudden ?? gradualLoss(memory.peaks, weighing, lossThresholdG);
+  // Weight that one drop has counted must not be counted towards the next.
+  memory.peaks = drop ? [weighing] : peaksAfter(memory.peaks, weighing);
+
+  if (sudden && ongoing?.type !== 'sudden_loss') return raise(log, scale, 'sudden_loss', sudden, now);
+  if (!ongoing) return drop ? raise(log, scale, 'gradual_loss', drop, now) : undefined;
+
+  const aboveLowG = weighing.grossG - ongoing.to.grossG;
+  if (drop) ongoing.risenAt = undefined;
+  else if (aboveLowG >= lossThresholdG) ongoing.risenAt ??= weighing.at;
+  if (-aboveLowG >= lossThresholdG * NOISE_SHARE) {
+    ongoing.to = weighing;
+    record(log, scale, ongoing);
+  }
+}
+
+function holdEnd({ lossConfirmMin, workPauseUntil }: WatchedScale, loss: OpenLoss): number {
+  return Math.max(lossConfirmMin > 0 ? loss.raisedAt + lossConfirmMin * MINUTE_MS : 0, workPauseUntil ?? 0);
+}
+
+export function nextHoldEnd(scale: WatchedScale): number {
+  const held = scale.memory.losses.filter((loss) => loss.toSend);
+  return Math.min(...held.map((loss) => afterExpectedReport(scale, holdEnd(scale, loss))));
+}
+
+/** Sends each loss that is still down once nothing holds it, also where the scale has since gone silent. */
+export function sendOrHoldLosses(log: AlertLog, scale: WatchedScale, now: number): void {
+  for (const loss of scale.memory.losses) {
+    if (!loss.toSend) continue;
+    const end = holdEnd(scale, loss);
+    loss.toSend = now < afterExpectedReport(scale, end);
+    if (!loss.toSend) log.send(loss.alertId);
+    const heldUntil = loss.toSend ? end : null;
+    if (heldUntil === loss.heldUntil) continue;
+    loss.heldUntil = heldUntil;
+    record(log, scale, loss);
+  }
+}

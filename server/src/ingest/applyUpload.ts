@@ -1,0 +1,35 @@
+import type { DeviceCommand } from '@beehive/core/api/ingest';
+import { DAY_MS } from '@beehive/core/time';
+
+import type { AlertLog } from '../alerts/alertLog';
+import { judgeReading, judgeReport, nextReviewAt, sendWhatHolds } from '../alerts/judge';
+import type { WatchedScale } from '../alerts/watchedScale';
+import { takeSilenceCommand } from './deviceReply';
+import type { Batch } from './insertReadings';
+import { type SortedReadings, sortReadings } from './sortReadings';
+import type { Upload } from './upload';
+
+export interface AppliedUpload extends Batch, SortedReadings {
+  scale: WatchedScale;
+  commands: DeviceCommand[];
+}
+
+/** Runs one upload through the rules, in memory. */
+export function applyUpload(log: AlertLog, scale: WatchedScale, upload: Upload, now: number): AppliedUpload {
+  const readings = sortReadings(upload.checked, scale);
+  for (const reading of readings.fresh) judgeReading(log, scale, reading, now);
+
+  const isReport = upload.source === 'gsm';
+  if (isReport) {
+    scale.firmwareVersion = upload.report.firmwareVersion ?? scale.firmwareVersion;
+    scale.simExpiresAt = upload.report.simExpiresAt ?? scale.simExpiresAt;
+    judgeReport(log, scale, now);
+  }
+  // A phone sends a month in parts, oldest first, and the next part may undo what this one shows.
+  const isEarlyPart = !isReport && now - (scale.latestAt ?? 0) >= DAY_MS;
+  if (!isEarlyPart) sendWhatHolds(log, scale, now);
+  scale.reviewAt = Math.min(scale.reviewAt, nextReviewAt(scale));
+
+  const commands = isReport ? takeSilenceCommand(scale, readings) : [];
+  return { ...readings, scale, scaleId: scale.id, source: upload.source, commands };
+}
