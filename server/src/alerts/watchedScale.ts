@@ -73,6 +73,7 @@ export interface WatchedScale {
   readonly cutoffHour: number;
   readonly alarmRadiusM: number;
   readonly checkPeriodMin: number;
+  readonly firmwarePending: boolean;
   homeLat: number | null;
   homeLon: number | null;
   latestAt: number | null;

@@ -22,7 +22,8 @@ async function lock(db: Db, now: number, choice: RawBuilder<unknown>): Promise<W
         s.alarm_radius_m as "alarmRadiusM", s.check_period_min as "checkPeriodMin",
         s.home_lat as "homeLat", s.home_lon as "homeLon",
         epoch_ms(t.latest_at) as "latestAt", epoch_ms(t.last_report_at) as "lastReportAt",
-        t.firmware_version as "firmwareVersion", t.sim_expires_at as "simExpiresAt",
+        t.firmware_pending as "firmwarePending", t.firmware_version as "firmwareVersion",
+        t.sim_expires_at as "simExpiresAt",
         t.fix_lat as "fixLat", t.fix_lon as "fixLon", epoch_ms(t.fix_at) as "fixAt",
         t.alarm_active as "alarmActive", t.silence_replies as "silenceReplies",
         epoch_ms(t.evening_due_at) as "eveningDueAt", epoch_ms(t.review_at) as "reviewAt", t.rule_memory as memory

@@ -11,6 +11,7 @@ import type { Upload } from './upload';
 
 export interface AppliedUpload extends Batch, SortedReadings {
   scale: WatchedScale;
+  upload: Upload;
   commands: DeviceCommand[];
 }
 
@@ -31,5 +32,5 @@ export function applyUpload(log: AlertLog, scale: WatchedScale, upload: Upload, 
   scale.reviewAt = Math.min(scale.reviewAt, nextReviewAt(scale));
 
   const commands = isReport ? takeSilenceCommand(scale, readings) : [];
-  return { ...readings, scale, scaleId: scale.id, source: upload.source, commands };
+  return { ...readings, scale, upload, scaleId: scale.id, source: upload.source, commands };
 }

@@ -1,6 +1,7 @@
 import { AlertLog } from '../alerts/alertLog';
 import { lockScalesByImei, saveHomes, saveScales } from '../alerts/watchedScales';
 import type { Db } from '../database/database';
+import { followUpdate } from '../firmware/followUpdate';
 import { admit, findUnclaimedKeys } from './admit';
 import { type AppliedUpload, applyUpload } from './applyUpload';
 import { deviceSettings } from './deviceReply';
@@ -8,7 +9,7 @@ import { insertReadings } from './insertReadings';
 import type { Receipt, Upload } from './upload';
 
 /**
- * The stages that a group of uploads passes through, inside one transaction. No stage costs a statement per scale.
+ * The stages that a group of uploads passes through, inside one transaction. Only firmware costs statements per scale.
  * Gives each upload's receipt, or the error that refuses it.
  */
 export async function ingestGroup(
@@ -43,7 +44,13 @@ export async function ingestGroup(
   await saveScales(db, [...new Set(applied.map(({ scale }) => scale))]);
   await log.write(db, now);
 
-  // 4. Word the replies, which leave once the transaction has committed.
+  // 4. Follow the few firmware updates under way, which look at what was just written.
+  for (const { scale, upload, commands } of applied) {
+    if (upload.source !== 'gsm' || !scale.firmwarePending) continue;
+    commands.push(...(await followUpdate(db, scale.id, upload.report.firmwareUpdate, now)));
+  }
+
+  // 5. Word the replies, which leave once the transaction has committed.
   return outcomes.map((outcome) => {
     if (outcome instanceof Error) return outcome;
     const { scale, validCount, rejected, commands } = outcome;
