@@ -1,3 +1,6 @@
+create function utc_offset_min(instant timestamptz, zone text) returns integer language sql immutable
+return date_part('epoch', instant at time zone zone - instant at time zone 'UTC')::integer / 60;
+
 -- A cut-off that a clock change skips falls at the change. One that it repeats falls at the second time.
 create function cutoff_time(s scales, day date) returns timestamptz language sql immutable
 return (day + make_interval(hours => s.cutoff_hour)) at time zone s.time_zone;

@@ -16,6 +16,8 @@ export const dayYieldSchema = z.object({
   /** The day's last reading up to its cut-off, less the current tare. */
   netKg: z.number().nullable(),
   measuredAt: instantSchema.nullable(),
+  /** The scale's offset from UTC at that reading. */
+  utcOffsetMin: z.number(),
   cutoffAt: instantSchema,
   /** More than one after a gap. */
   daysCovered: z.number().nullable(),

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { type LayoutChangeEvent, Platform, View, type ViewProps } from 'react-native';
+import { type LayoutChangeEvent, Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import Svg from 'react-native-svg';
 
 interface CanvasProps extends ViewProps {
@@ -9,8 +9,13 @@ interface CanvasProps extends ViewProps {
   height: number;
 }
 
-/** In a browser, a sideways drag is ours and must neither pan the page nor select the labels. */
-const BROWSER_STYLE = Platform.select<object>({ web: { touchAction: 'pan-y', userSelect: 'none' } });
+const styles = StyleSheet.create({
+  canvas: {
+    pointerEvents: 'box-only',
+    // In a browser, a sideways drag is ours and must neither pan the page nor select the labels.
+    ...Platform.select<object>({ web: { touchAction: 'pan-y', userSelect: 'none' } }),
+  },
+});
 
 /** Zero until the canvas has been laid out. */
 export function useCanvasWidth(): { width: number; onLayout: (event: LayoutChangeEvent) => void } {
@@ -22,13 +27,7 @@ export function useCanvasWidth(): { width: number; onLayout: (event: LayoutChang
 /** A drawing as wide as its column. */
 export function Canvas({ label, width, height, children, ...view }: CanvasProps): ReactElement {
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      style={[{ height, pointerEvents: 'box-only' }, BROWSER_STYLE]}
-      {...view}
-    >
+    <View accessible role="img" aria-label={label} style={[styles.canvas, { height }]} {...view}>
       <Svg width={width} height={height}>
         {children}
       </Svg>

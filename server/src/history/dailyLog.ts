@@ -28,7 +28,7 @@ async function readYields(db: Db, scale: ScaleContext, query: YieldQuery): Promi
   if (count > MAX_YIELD_DAYS) throw invalidField('from', `and to may span at most ${MAX_YIELD_DAYS} days`);
 
   const { rows } = await sql<LoggedDay>`
-    select day, y.* from scales s,
+    select day, y.*, utc_offset_min(coalesce(y.measured_at, y.cutoff_at), s.time_zone) from scales s,
       (select ${from}::date + n as day from generate_series(0, ${count - 1}) as n) days, daily_yield(s, day) y
     where s.id = ${scale.id} order by day
   `.execute(db);

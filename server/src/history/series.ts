@@ -1,4 +1,4 @@
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 
 import {
   HOUR_RESOLUTION_MAX_DAYS,
@@ -22,7 +22,9 @@ import { readScaleContext, type ScaleContext } from './scaleContext';
 const AUTOMATIC_HOURS_MAX_DAYS = 92;
 const READERS = { minute: readMinutes, hour: readHours, day: readDays };
 
+/** A local day, or an instant in milliseconds. */
 type RangeEnd = string | number;
+type LocatedRange = Pick<Series, 'from' | 'to' | 'offsets'>;
 
 function chooseResolution(asked: Resolution, days: number): Resolution {
   if (asked === 'minute' && days <= MINUTE_RESOLUTION_MAX_DAYS) return 'minute';
@@ -36,33 +38,31 @@ async function locateRange(
   { timeZone }: ScaleContext,
   from: RangeEnd,
   to: RangeEnd,
-): Promise<Pick<Series, 'from' | 'to' | 'offsets'>> {
+): Promise<LocatedRange> {
   const starts =
     typeof from === 'string' ? sql`day_start(${from}, zone)` : sql`${isoTime(from)}::timestamptz`;
   const ends =
     typeof to === 'string'
       ? sql`day_start(${addDays(to, 1)}, zone) - interval '1 millisecond'`
       : sql`${isoTime(to)}::timestamptz`;
-  const offsetAt = (time: string): RawBuilder<number> =>
-    sql.raw(`date_part('epoch', (${time}) at time zone zone - (${time}) at time zone 'UTC')::integer / 60`);
   // Finds the weeks in which the clock changes, and then the quarter of an hour.
-  const { rows } = await sql<Pick<Series, 'from' | 'to' | 'offsets'>>`
+  const { rows } = await sql<LocatedRange>`
     select starts as "from", ends as "to", (
-      select json_agg(json_build_object('from', iso_time(at), 'utcOffsetMin', ${offsetAt('at')}) order by at)
+      select json_agg(json_build_object('from', iso_time(at), 'utcOffsetMin', utc_offset_min(at, zone)) order by at)
       from (
         select starts as at
         union all
         select (
           select quarter from (select generate_series(week, week + '168 hours', '15 minutes') as quarter) quarters
-          where ${offsetAt('quarter')} <> ${offsetAt('week')} limit 1
+          where utc_offset_min(quarter, zone) <> utc_offset_min(week, zone) limit 1
         )
         from generate_series(date_bin('15 minutes', starts, 'epoch'), ends, '168 hours') as week
-        where ${offsetAt('week')} <> ${offsetAt("week + '168 hours'")}
+        where utc_offset_min(week, zone) <> utc_offset_min(week + '168 hours', zone)
       ) changes where at <= ends
     ) as offsets
     from (select zone, ${starts} as starts, ${ends} as ends from cast(${timeZone} as text) as zone offset 0) span
   `.execute(db);
-  return rows[0] as Pick<Series, 'from' | 'to' | 'offsets'>;
+  return rows[0] as LocatedRange;
 }
 
 function fromHundredths(value: number | null | undefined): number | null {

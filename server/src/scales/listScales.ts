@@ -10,7 +10,7 @@ import { scaleNotFound } from '../http/errors';
 export async function listScales(db: Db, now: number, onlyId?: string): Promise<Scale[]> {
   const { rows } = await sql<Scale>`
     select s.id, s.imei, v.role, s.name, parent.id as parent_scale_id, s.time_zone,
-      extract(epoch from (now at time zone s.time_zone) - (now at time zone 'UTC'))::integer / 60 as utc_offset_min,
+      utc_offset_min(now, s.time_zone),
       (now at time zone s.time_zone)::date as today,
       s.tare_kg, s.target_kg, s.loss_threshold_kg, s.loss_confirm_min, s.cutoff_hour,
       t.fix_at is not null as has_gps, s.home_lat, s.home_lon,

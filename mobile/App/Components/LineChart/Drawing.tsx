@@ -14,7 +14,8 @@ interface DrawingProps {
 }
 
 const LABEL_SIZE = 13;
-const TIME_LABEL_WIDTH = 64;
+const TIME_LABEL_WIDTH = 54;
+const HALF_LABEL_WIDTH = { time: 17, dayMonth: 23, monthYear: 32 };
 
 /** The axes and lines, which stay as they are while a finger moves over them. */
 export const Drawing = memo(function Drawing({ plot, offsetAt }: DrawingProps): ReactElement {
@@ -37,7 +38,7 @@ export const Drawing = memo(function Drawing({ plot, offsetAt }: DrawingProps): 
       {timeTicks(from, to, (right - left) / TIME_LABEL_WIDTH, offsetAt).map(({ time, wallClock, style }) => (
         <G key={wallClock}>
           <Line x1={x(time)} x2={x(time)} y1={top} y2={bottom + 5} stroke={colors.line} strokeOpacity={0.4} />
-          {x(time) + TIME_LABEL_WIDTH / 2 <= right + MARGIN.right && (
+          {x(time) + HALF_LABEL_WIDTH[style] <= right + MARGIN.right && (
             <Text {...label} x={x(time)} y={bottom + 20} textAnchor="middle">
               {format.localTime(wallClock, 0, style)}
             </Text>

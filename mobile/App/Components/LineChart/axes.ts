@@ -1,4 +1,3 @@
-import type { DateStyle } from '@beehive/core/format';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@beehive/core/time';
 
 import type { Extremes } from './series';
@@ -34,7 +33,7 @@ export interface TimeTick {
   time: number;
   /** The same moment on the scale's wall clock, written as if in UTC. */
   wallClock: number;
-  style: DateStyle;
+  style: 'time' | 'dayMonth' | 'monthYear';
 }
 
 const CLOCK_STEPS = [
@@ -52,8 +51,9 @@ export function timeTicks(from: number, to: number, count: number, offsetAt: Off
   const roughStep = (to - from) / count;
   const start = from + offsetAt(from) * MINUTE_MS;
   const clockStep = CLOCK_STEPS.find((step) => step >= roughStep);
-  const months =
-    MONTH_STEPS.find((step) => step * MONTH_MS >= roughStep) ?? 12 * Math.ceil(roughStep / (12 * MONTH_MS));
+  // A month with its year is a third wider than the other labels.
+  const roughMonths = (roughStep * 4) / 3 / MONTH_MS;
+  const months = MONTH_STEPS.find((step) => step >= roughMonths) ?? 12 * Math.ceil(roughMonths / 12);
   const startMonth = new Date(start).getUTCFullYear() * 12 + new Date(start).getUTCMonth();
 
   return Array.from({ length: Math.ceil(count) + 2 }, (_, index): TimeTick => {
