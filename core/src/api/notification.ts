@@ -10,7 +10,10 @@ export const PUSH_PROTOCOL = 'beehive.v1';
 export const PUSH_HEARTBEAT_MS = 25 * SECOND_MS;
 export const PUSH_CLOSE_SIGNED_OUT = 4401;
 
-const pushSchema = z.object({
+export const cursorSchema = z.object({ cursor: z.number() });
+
+/** Its `cursor` is its own place in the stream. */
+const pushSchema = cursorSchema.extend({
   id: z.uuid(),
   type: z.enum([...PREF_TYPES, 'test']),
   scaleId: z.uuid().nullable(),
@@ -18,8 +21,6 @@ const pushSchema = z.object({
   body: z.string(),
   createdAt: instantSchema,
 });
-
-export const cursorSchema = z.object({ cursor: z.number() });
 
 /** `more` says that the page was full, so another follows. */
 export const pushPageSchema = cursorSchema.extend({ items: z.array(pushSchema), more: z.boolean() });

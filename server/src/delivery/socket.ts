@@ -15,6 +15,7 @@ import type { App, Context, Feature } from '../feature';
 import { bearerToken } from '../http/callers';
 import { ApiError } from '../http/errors';
 import { readPushes, STREAM_NOTICE } from './stream';
+import { PUSH_PATH } from './upgrades';
 import { Worker } from './worker';
 
 export const MAX_SOCKETS_PER_ACCOUNT = 50;
@@ -104,7 +105,7 @@ export const pushSocket: Feature = async (app, context) => {
     const options = { maxPayload: 1024, closeTimeout: 2 * SECOND_MS };
     await scope.register(websocket, { options });
     scope.get(
-      '/push',
+      PUSH_PATH,
       {
         websocket: true,
         config: { caller: 'anyone' },

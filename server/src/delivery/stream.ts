@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 
-import type { Push, PushPage } from '@beehive/core/api/notification';
+import type { PushPage } from '@beehive/core/api/notification';
 
 import { asUser } from '../database/asUser';
 import type { Database, Db } from '../database/database';
+import type { NewPush } from './tables';
 
 /** Its payload is the user whose stream has grown, or one of whose sessions has ended. */
 export const STREAM_NOTICE = 'push_stream';
@@ -14,11 +15,7 @@ export const PAGE_SIZE = 200;
  * Each user's counter stays locked until the commit, so no reader sees a position before the lower ones. It also
  * keeps up with the clock, so phones' cursors still lie behind it after a backup is restored.
  */
-export async function appendPushes(
-  db: Db,
-  pushes: (Push & { userId: string })[],
-  now: number,
-): Promise<void> {
+export async function appendPushes(db: Db, pushes: NewPush[], now: number): Promise<void> {
   await sql`
     with fresh as (
       select * from rows from (json_to_recordset(${JSON.stringify(pushes)}::text::json) as (
@@ -41,20 +38,16 @@ export async function appendPushes(
 }
 
 export async function readPushes(database: Database, userId: string, after: number): Promise<PushPage> {
-  const rows = await asUser(database, userId, (db) =>
+  const items = await asUser(database, userId, (db) =>
     db
       .selectFrom('pushes')
-      .select(['position', 'id', 'type', 'scaleId', 'title', 'body', 'createdAt'])
+      .select(['id', 'type', 'scaleId', 'title', 'body', 'createdAt', 'position as cursor'])
       .where('position', '>', after)
       .orderBy('position')
       .limit(PAGE_SIZE)
       .execute(),
   );
-  return {
-    items: rows.map(({ position, ...push }) => push),
-    cursor: rows.at(-1)?.position ?? after,
-    more: rows.length === PAGE_SIZE,
-  };
+  return { items, cursor: items.at(-1)?.cursor ?? after, more: items.length === PAGE_SIZE };
 }
 
 /** The cursor from which only later pushes are read. */

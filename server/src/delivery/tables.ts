@@ -3,6 +3,8 @@ import type { Generated } from 'kysely';
 import type { News, Push, PushType } from '@beehive/core/api/notification';
 import type { Channel, Pref } from '@beehive/core/api/prefs';
 
+export type NewPush = Omit<Push, 'cursor'> & { userId: string };
+
 declare module '../database/tables' {
   interface Tables {
     notificationPrefs: Pref & { userId: string };
@@ -19,7 +21,7 @@ declare module '../database/tables' {
       dueAt: string;
     };
     pushStreams: { userId: string; position: number };
-    pushes: Push & { userId: string; position: number };
+    pushes: NewPush & { position: number };
     devices: { sessionHash: string; pushToken: string; platform: string; registeredAt: string };
   }
 }
