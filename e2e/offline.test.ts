@@ -8,7 +8,7 @@ import { serverForFile } from './support/server';
 import { confirm, field, nextPoll, openMenuItem, signInOnScreen } from './support/steps';
 
 const server = await serverForFile();
-const OFFLINE_STRIP = /^Offline · Last updated Wed,? 10 Jun, 12:0\d$/;
+const OFFLINE_STRIP = /^Offline · Last updated 12:0\d$/;
 
 /** All that the browser keeps for the portal, as text. */
 function saved(page: Page) {
@@ -63,6 +63,7 @@ test("days later and still offline, the figure looks old and the yield is not to
   const { page } = await openWithScale({ serviceWorkers: 'allow' });
   await restartOffline(page, 3.5 * DAY_MS);
 
+  await see(page, /^Offline · Last updated Wed,? 10 Jun, 12:0\d$/);
   await see(page, 'Old reading · 3 days ago');
   await press(page, 'Linden meadow');
   await see(page, /^\+1\.2\skg on Wed,? 10 Jun$/);

@@ -12,5 +12,10 @@ for (const [family, url] of Object.entries(FONT_FILES)) {
   document.fonts.add(new FontFace(family, `url(${url})`));
 }
 
+// A page that came from the service worker's store is out of date once a newer worker takes over.
+if (navigator.serviceWorker?.controller) {
+  navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
+}
+
 AppRegistry.registerComponent('Portal', () => App);
 AppRegistry.runApplication('Portal', { rootTag: document.getElementById('root') });

@@ -8,6 +8,7 @@ import { styled } from 'styled-components/native';
 import { color, sizes, space } from 'App/Theme';
 
 import { Button } from './Button';
+import { BesideKeyboard } from './Keyboard';
 import { Stack } from './Layout';
 import { ErrorNote } from './States';
 import { Text } from './Text';
@@ -18,6 +19,8 @@ interface DialogProps {
   onClose: () => void;
   children: ReactNode;
 }
+
+const CENTRED = { flex: 1, justifyContent: 'center' } as const;
 
 const Sheet = styled.View`
   flex-shrink: 1;
@@ -44,17 +47,19 @@ export function Dialog({ visible, title, onClose, children }: DialogProps): Reac
       animationInTiming={150}
       animationOutTiming={150}
       backdropTransitionOutTiming={1}
-      avoidKeyboard
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      style={{ paddingTop: top, paddingBottom: bottom }}
+      style={{ marginVertical: 0, paddingTop: top + space.m, paddingBottom: bottom + space.m }}
     >
-      <Sheet>
-        <Text variant="heading" role="heading" aria-level={2}>
-          {title}
-        </Text>
-        {children}
-      </Sheet>
+      {/* The modal's own way around the keyboard works only on iOS. */}
+      <BesideKeyboard behavior="padding" pointerEvents="box-none" style={CENTRED}>
+        <Sheet>
+          <Text variant="heading" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          {children}
+        </Sheet>
+      </BesideKeyboard>
     </Modal>
   );
 }

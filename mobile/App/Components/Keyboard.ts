@@ -1,4 +1,5 @@
 export {
+  KeyboardAvoidingView as BesideKeyboard,
   KeyboardStickyView as AboveKeyboard,
   KeyboardAwareScrollView as FormScrollView,
 } from 'react-native-keyboard-controller';

@@ -8,6 +8,8 @@ import { Inline } from 'App/Components/Layout';
 import { Text } from 'App/Components/Text';
 import { useLanguage } from 'App/Hooks/useLanguage';
 
+import type { Freshness } from './freshness';
+
 const EMERGENCIES: AlertType[] = ['sudden_loss', 'gradual_loss', 'moved'];
 
 /** Whether the hive itself may be in trouble, which turns its card red. */
@@ -15,11 +17,14 @@ export function hasEmergency({ openAlerts }: Scale): boolean {
   return openAlerts.some(({ type }) => EMERGENCIES.includes(type));
 }
 
-/** One line for each kind of alert whose cause still holds. */
-export function OpenAlerts({ scale }: { scale: Scale }): ReactElement[] {
+/** One line for each kind of alert whose cause still holds. Silence is told by the status line, with its length. */
+export function OpenAlerts({ scale, freshness }: { scale: Scale; freshness: Freshness }): ReactElement[] {
   const titles = textsFor(useLanguage()).title;
 
-  return [...new Set(scale.openAlerts.map(({ type }) => type))].map((type) => {
+  const types = new Set(scale.openAlerts.map(({ type }) => type));
+  if (freshness === 'silent') types.delete('scale_silent');
+
+  return [...types].map((type) => {
     const isGoodNews = type === 'target_reached';
     const tone = isGoodNews ? 'gain' : 'danger';
     return (

@@ -84,7 +84,7 @@ export function NowCard({ scale, freshness, now }: NowCardProps): ReactElement {
         </Text>
         <HiveWeight kg={latest.grossKg} large old={isOld} />
         <YieldLine scale={scale} now={now} />
-        <OpenAlerts scale={scale} />
+        <OpenAlerts scale={scale} freshness={freshness} />
       </Headline>
       <ValueRow name={t('reading.net')} value={format.kg(latest.netKg)} tone={tone} />
       {tare}

@@ -107,7 +107,7 @@ export const ScaleCard = memo(function ScaleCard({
           <Text tone="muted">{t('reading.none')}</Text>
         </Inline>
       )}
-      <OpenAlerts scale={scale} />
+      <OpenAlerts scale={scale} freshness={freshness} />
     </Card>
   );
 });

@@ -12,6 +12,7 @@ import { EmailStep } from './EmailStep';
 
 const Emblem = styled.View`
   align-items: center;
+  gap: ${space.s}px;
   padding-top: ${space.l}px;
 `;
 
