@@ -17,7 +17,10 @@ export interface Reviewer {
   reviewNow(scaleIds: string[]): Promise<void>;
 }
 
-export async function startReviewer({ database, clock }: Context): Promise<Reviewer> {
+export async function startReviewer({
+  database,
+  clock,
+}: Pick<Context, 'database' | 'clock'>): Promise<Reviewer> {
   const beat = trackUptime(database.db);
   await beat(clock.now());
 

@@ -1,0 +1,168 @@
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+
+import { startTestServer, type TestServer } from '../support/testServer';
+import { iso, watchHive } from './support';
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+beforeEach(async () => {
+  server.clock.set('2026-06-10T12:00:00Z');
+  await server.runJobs();
+});
+afterAll(() => server.close());
+
+async function goTo(instant: string) {
+  server.clock.set(instant);
+  await server.runJobs();
+}
+
+describe('silent scale', () => {
+  test('48 hours without a report is one alert, which the next report resolves and re-arms', async () => {
+    const hive = await watchHive(server);
+    await hive.live([50, 50, 50], 10);
+    const lastReportAt = iso(server.clock.now());
+    await hive.wait(59);
+    expect(await hive.alerts()).toEqual([]);
+    for (const minutes of [1, 23 * 60, 24 * 60]) await hive.wait(minutes);
+    expect(await hive.alerts()).toMatchObject([{ type: 'scale_silent', payload: { lastReportAt } }]);
+    expect(await hive.card()).toMatchObject({ staleAt: '2026-06-10T13:30:00.000Z', openAlerts: [{}] });
+    await hive.live([50]);
+    expect(await hive.warnings()).toEqual([]);
+    await hive.wait(60);
+    expect(await hive.sent()).toEqual(['scale_silent', 'scale_silent']);
+  });
+
+  test.each([
+    ['its first report', 1, 60, 180],
+    ['hourly reports', 4, 60, 180],
+    ['a report every six hours', 2, 360, 1080],
+    ['a report every 20 seconds', 8, 1 / 3, 60],
+  ])('after %s', async (_, count, everyMin, silentAfterMin) => {
+    const hive = await watchHive(server);
+    await hive.live(Array(count).fill(50), everyMin);
+    await hive.wait(silentAfterMin - 1);
+    expect(await hive.alerts()).toEqual([]);
+    await hive.wait(1);
+    expect(await hive.alerts()).toMatchObject([{ type: 'scale_silent' }]);
+  });
+
+  test('goes by reports: hourly batches of minute readings are hourly, and Bluetooth is no report', async () => {
+    const hive = await watchHive(server);
+    for (let hour = 0; hour < 3; hour++) {
+      await hive.wait(60);
+      await hive.scale.report(hive.past(Array(30).fill(50), 1, 30));
+      await hive.scale.report(hive.past(Array(30).fill(50), 1));
+    }
+    await hive.wait(179);
+    await hive.user.post(`${hive.scale.path}/backfill`, { readings: hive.past([50]) });
+    expect(await hive.alerts()).toEqual([]);
+    await hive.wait(1);
+    expect(await hive.sent()).toEqual(['scale_silent']);
+  });
+
+  test('a scale that has never reported raises nothing', async () => {
+    const hive = await watchHive(server);
+    await hive.wait(3 * 24 * 60);
+    expect((await hive.user.get('/alerts')).body).toEqual([]);
+  });
+});
+
+describe('SIM expiry', () => {
+  test("comes 14 days before by the scale's calendar, once for each date", async () => {
+    const hive = await watchHive(server, { timeZone: 'America/Phoenix' });
+    await hive.scale.report([], { simExpiresAt: '2026-06-25' });
+    await goTo('2026-06-11T06:59:00Z');
+    expect(await hive.alerts('sim_expiry')).toEqual([]);
+    await goTo('2026-06-11T07:00:00Z');
+    expect(await hive.sent('sim_expiry')).toHaveLength(1);
+    for (const simExpiresAt of ['2026-06-25', undefined, '2026-06-20', '2027-06-20']) {
+      await hive.scale.report([], { simExpiresAt });
+    }
+    expect(await hive.alerts('sim_expiry')).toMatchObject([
+      { payload: { simExpiresAt: '2026-06-25' }, resolvedAt: expect.any(String) },
+      { payload: { simExpiresAt: '2026-06-20' }, resolvedAt: expect.any(String) },
+    ]);
+    expect(await hive.sent('sim_expiry')).toHaveLength(2);
+  });
+
+  test('leaves the card once the scale has reported after the date', async () => {
+    const hive = await watchHive(server);
+    await hive.scale.report([], { simExpiresAt: '2026-06-12' });
+    expect(await hive.warnings()).toEqual(['sim_expiry']);
+    await hive.live([50], 5 * 24 * 60);
+    expect(await hive.warnings()).toEqual([]);
+  });
+});
+
+describe('evening report', () => {
+  const reports = async (hive: any) =>
+    (await hive.alerts('evening_report')).map(({ payload }: any) => payload);
+  const times = async (hive: any) =>
+    (await reports(hive)).map(({ measuredAt }: any) => measuredAt.slice(5, 16));
+
+  test("comes at the local cut-off with the Week tab's figures", async () => {
+    const hive = await watchHive(server, { timeZone: 'Europe/Ljubljana', tareKg: 20 });
+    await hive.scale.report([
+      { measuredAt: '2026-06-09T18:00:00Z', grossKg: 50 },
+      { measuredAt: '2026-06-10T12:00:00Z', grossKg: 51.2, tempInC: 34.7, tempOutC: 0 },
+    ]);
+    await goTo('2026-06-10T17:59:59Z');
+    expect(await reports(hive)).toEqual([]);
+    await goTo('2026-06-10T18:00:00Z');
+    await goTo('2026-06-10T23:00:00Z');
+    const figures = { day: '2026-06-10', netKg: 31.2, yieldKg: 1.2 };
+    expect(await reports(hive)).toMatchObject([{ ...figures, tempInC: 34.7, tempOutC: 0 }]);
+    expect((await hive.user.get(`${hive.scale.path}/yield`)).body).toContainEqual(
+      expect.objectContaining(figures),
+    );
+    expect(await hive.sent('evening_report')).toHaveLength(1);
+  });
+
+  test('waits for the reading of a scale that reports on the hour, but only for five minutes', async () => {
+    server.clock.set('2026-06-10T17:00:04Z');
+    const [prompt, dead] = [await watchHive(server), await watchHive(server)];
+    for (const hour of ['18', '19']) {
+      server.clock.set(`2026-06-10T${hour}:00:04Z`);
+      for (const hive of [prompt, dead]) await hive.scale.report([{ grossKg: 50 }]);
+    }
+    await goTo('2026-06-10T20:00:01Z');
+    await prompt.scale.report([{ measuredAt: '2026-06-10T20:00:00Z', grossKg: 50.5 }]);
+    await goTo('2026-06-10T20:00:06Z');
+    expect([await reports(prompt), await reports(dead)]).toMatchObject([[{ netKg: 50.5 }], []]);
+    await goTo('2026-06-10T20:05:00Z');
+    expect(await reports(dead)).toMatchObject([{ netKg: 50 }]);
+  });
+
+  test.each([
+    ['an earlier hour still to come', '12:00', { cutoffHour: 15 }, ['06-10T15:00', '06-11T15:00']],
+    ['an hour that has passed', '16:00', { cutoffHour: 15 }, ['06-10T15:00', '06-11T15:00']],
+    ['a later hour, after the report', '21:00', { cutoffHour: 22 }, ['06-10T20:00', '06-11T22:00']],
+    ['another zone', '12:00', { timeZone: 'Asia/Kolkata' }, ['06-10T14:30', '06-11T14:30']],
+  ])('moved to %s, it comes once on each day', async (_, changedAt, change, expected) => {
+    const hive = await watchHive(server);
+    await hive.scale.report([{ grossKg: 50 }]);
+    await goTo(`2026-06-10T${changedAt}:00Z`);
+    await hive.user.patch(hive.scale.path, change);
+    for (const instant of ['10T22:30', '11T10:00', '11T22:30']) await goTo(`2026-06-${instant}:00Z`);
+    expect(await times(hive)).toEqual(expected);
+  });
+
+  test.each([
+    ['2026-10-24T12:00:00Z', ['10-25T01:00', '10-26T01:00']],
+    ['2027-03-27T12:00:00Z', ['03-28T01:00', '03-29T00:00']],
+  ])('a cut-off inside the clock change after %s comes once', async (start, expected) => {
+    server.clock.set(start);
+    const hive = await watchHive(server, { timeZone: 'Europe/Paris', cutoffHour: 2 });
+    await hive.scale.report([{ grossKg: 50 }]);
+    for (let hour = 0; hour < 40; hour++) await hive.wait(60);
+    expect(await times(hive)).toEqual(expected);
+  });
+
+  test('missed days give one report, with no old figure, and a scale out of use gives none', async () => {
+    const hive = await watchHive(server);
+    await hive.scale.report([{ grossKg: 50 }]);
+    await goTo('2026-06-13T21:00:00Z');
+    await goTo('2026-06-20T21:00:00Z');
+    expect(await reports(hive)).toMatchObject([{ day: '2026-06-13', netKg: null, yieldKg: null }]);
+  });
+});
