@@ -26,6 +26,11 @@ test.each([
     { netKg: 34.2, yieldKg: 0.4, tempInC: null, tempOutC: 0 },
     'Hive 2: net 34.2 kg, yield +0.4 kg, inside – °C, outside 0.0 °C.',
   ],
+  [
+    'evening_report',
+    { netKg: 34.2, yieldKg: -1, daysCovered: 3, tempInC: 35, tempOutC: 20 },
+    'Hive 2: net 34.2 kg, yield −1.0 kg over 3 days, inside 35.0 °C, outside 20.0 °C.',
+  ],
   ['evening_report', { netKg: null }, 'Hive 2 has no reading for this day.'],
 ])('%s gives its figures and the time at the scale', (type, payload, detail) => {
   const wording = word(type, payload);

@@ -49,9 +49,11 @@ function wordDetail(alert: NamedAlert, language: Language): string {
     case 'sim_expiry':
       return say(texts.sim, { day: day(alert.payload.simExpiresAt, 'date') });
     case 'evening_report': {
-      const { netKg, yieldKg, tempInC, tempOutC } = alert.payload;
+      const { netKg, yieldKg, daysCovered, tempInC, tempOutC } = alert.payload;
       if (netKg === null) return say(texts.eveningWithoutReading);
-      return say(texts.evening, {
+      const days = daysCovered ?? 1;
+      return say(days > 1 ? texts.eveningAfterGap : texts.evening, {
+        days: number(days, 0),
         net: number(netKg),
         yield: yieldKg === null ? NO_FIGURE : signed(yieldKg),
         inside: tempInC === null ? NO_FIGURE : number(tempInC),

@@ -54,7 +54,7 @@ export async function claimMessages(
     select message.id, message.user_id, email, language, message.type, scale_id, message.created_at,
       case when alerts.id is not null then json_build_object(
         'type', alerts.type, 'payload', payload, 'scaleName', scales.name, 'isResolved', resolved_at is not null,
-        'utcOffsetMin', extract(epoch from named_at at time zone time_zone - named_at at time zone 'UTC') / 60
+        'utcOffsetMin', utc_offset_min(named_at, time_zone)
       ) end as alert,
       case when news.id is not null then json_build_object('title', title, 'body', body) end as news,
       ${isWanted} and (alert_id is null or exists (

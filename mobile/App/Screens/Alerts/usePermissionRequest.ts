@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+
+import { askForPermission } from 'App/Queries/notifications';
+import { useScales } from 'App/Queries/scales';
+import { pushStore } from 'App/Services/Push/store';
+
+const ASKED_KEY = 'permissionAsked.v1';
+
+async function askOnce(): Promise<void> {
+  if (await pushStore.getItem(ASKED_KEY)) return;
+  await askForPermission();
+  await pushStore.setItem(ASKED_KEY, 'yes');
+}
+
+/** Asks once on each phone, when there is a scale to be alerted about. A browser may ask only after a press. */
+export function usePermissionRequest(isInFront: boolean): void {
+  const hasScale = Boolean(useScales().data?.length);
+
+  useEffect(() => {
+    // If this fails, Notifications still offers it.
+    if (hasScale && isInFront && Platform.OS !== 'web') askOnce().catch(() => {});
+  }, [hasScale, isInFront]);
+}

@@ -1,0 +1,2 @@
+/** A closed page can check nothing. */
+export function startBackgroundChecks(): void {}
