@@ -7,16 +7,17 @@ import { isoTime } from '../clock';
 import type { Db } from '../database/database';
 import { ApiError } from '../http/errors';
 
-/** Runs as the owner, and returns the scales whose rules it has a bearing on. */
+/** Runs as the owner, and returns the IMEIs of the scales whose rules should take it up at once. */
 export type OwnerAction = (db: Db, scaleId: string, now: number) => Promise<string[]>;
 
 export const lockPosition: OwnerAction = async (db, scaleId, now) => {
   const oldest = isoTime(now - LOCK_POSITION_MAX_FIX_AGE_MIN * MINUTE_MS);
-  const { numAffectedRows } = await sql`
+  const { rows } = await sql<{ imei: string }>`
     update scales set home_lat = t.fix_lat, home_lon = t.fix_lon
     from scale_status t where id = ${scaleId} and t.scale_id = id and t.fix_at >= ${oldest}
+    returning imei
   `.execute(db);
-  if (numAffectedRows) return [scaleId];
+  if (rows[0]) return [rows[0].imei];
   throw new ApiError(
     409,
     'fix_too_old',
@@ -26,19 +27,19 @@ export const lockPosition: OwnerAction = async (db, scaleId, now) => {
 
 export const silenceAlarm: OwnerAction = async (db, scaleId) => {
   await sql`select silence_alarm(${scaleId})`.execute(db);
-  return [scaleId];
+  return [];
 };
 
 /** A main scale and its auxiliaries stand in one apiary, so a pause begun on any of them covers them all. */
 async function setWorkPause(db: Db, scaleId: string, until: string | null): Promise<string[]> {
-  const { rows } = await sql<{ id: string }>`
+  const { rows } = await sql<{ imei: string }>`
     with main as (select coalesce(parent_scale_id, id) as id from scales where id = ${scaleId})
     update scales set work_pause_until = ${until}
     where id = any(array(
       select id from scales where id = (table main) or parent_scale_id = (table main) order by id for no key update))
-    returning id
+    returning imei
   `.execute(db);
-  return rows.map(({ id }) => id);
+  return rows.map(({ imei }) => imei);
 }
 
 export const startWorkPause: OwnerAction = (db, scaleId, now) =>

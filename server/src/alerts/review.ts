@@ -5,7 +5,7 @@ import { makeEveningReports } from './eveningReport';
 import { judgeTime, nextReviewAt } from './judge';
 import { trackUptime } from './uptime';
 import type { WatchedScale } from './watchedScale';
-import { lockScalesById, lockScalesDueForReview, saveScales } from './watchedScales';
+import { lockScales, lockScalesDueForReview, saveScales } from './watchedScales';
 
 /** Small enough that a report for one of these scales hardly waits. */
 const SCALES_PER_TRANSACTION = 250;
@@ -14,7 +14,7 @@ const SCALES_PER_TRANSACTION = 250;
 export interface Reviewer {
   reviewDue(): Promise<void>;
   /** For a change that its owner should see the effect of in the reply. */
-  reviewNow(scaleIds: string[]): Promise<void>;
+  reviewNow(imeis: string[]): Promise<void>;
 }
 
 export async function startReviewer({
@@ -24,11 +24,11 @@ export async function startReviewer({
   const beat = trackUptime(database.db);
   await beat(clock.now());
 
-  async function review(lockScales: (db: Db, now: number) => Promise<WatchedScale[]>): Promise<number> {
+  async function review(lock: (db: Db, now: number) => Promise<WatchedScale[]>): Promise<number> {
     const now = clock.now();
     const upSince = await beat(now);
     return database.db.transaction().execute(async (db) => {
-      const scales = await lockScales(db, now);
+      const scales = await lock(db, now);
       if (scales.length === 0) return 0;
       const log = new AlertLog();
       await makeEveningReports(db, log, scales, now);
@@ -48,8 +48,8 @@ export async function startReviewer({
       do count = await review((db, now) => lockScalesDueForReview(db, now, SCALES_PER_TRANSACTION));
       while (count === SCALES_PER_TRANSACTION);
     },
-    async reviewNow(scaleIds) {
-      await review((db, now) => lockScalesById(db, now, scaleIds));
+    async reviewNow(imeis) {
+      await review((db, now) => lockScales(db, now, imeis));
     },
   };
 }

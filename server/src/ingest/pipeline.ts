@@ -1,5 +1,5 @@
 import { AlertLog } from '../alerts/alertLog';
-import { lockScalesByImei, saveHomes, saveScales } from '../alerts/watchedScales';
+import { lockScales, saveHomes, saveScales } from '../alerts/watchedScales';
 import type { Db } from '../database/database';
 import { followUpdate } from '../firmware/followUpdate';
 import { admit, findUnclaimedKeys } from './admit';
@@ -20,7 +20,7 @@ export async function ingestGroup(
 ): Promise<(Receipt | Error)[]> {
   // 1. Lock the scales, so that one server at a time judges each.
   const imeis = uploads.map(({ imei }) => imei);
-  const scales = new Map((await lockScalesByImei(db, now, imeis)).map((scale) => [scale.imei, scale]));
+  const scales = new Map((await lockScales(db, now, imeis)).map((scale) => [scale.imei, scale]));
   const unclaimedKeys = await findUnclaimedKeys(
     db,
     imeis.filter((imei) => !scales.has(imei)),
