@@ -29,7 +29,7 @@ export async function listScales(db: Db, now: number, onlyId?: string): Promise<
         from measurements m where m.scale_id = s.id and m.measured_at = t.latest_at
       ) as latest,
       y.yield_kg as today_yield_kg, y.days_covered as today_yield_days,
-      open_alerts(t, now) as open_alerts
+      (select * from open_alerts(t, now)) as open_alerts
     from visible_scales v
     cross join cast(${isoTime(now)} as timestamptz) as now
     join scales s on s.id = v.id
