@@ -1,14 +1,24 @@
+import { MINUTE_MS } from '@beehive/core/time';
+
 import type { Db } from '../database/database';
+import { mayBeOneRowsFault } from '../database/rowFault';
 import type { Context } from '../feature';
 import { AlertLog } from './alertLog';
 import { makeEveningReports } from './eveningReport';
 import { judgeTime, nextReviewAt } from './judge';
 import { trackUptime } from './uptime';
 import type { WatchedScale } from './watchedScale';
-import { lockScales, lockScalesDueForReview, saveScales } from './watchedScales';
+import {
+  findScalesDueForReview,
+  postponeReview,
+  lockScales,
+  lockScalesDueForReview,
+  saveScales,
+} from './watchedScales';
 
 /** Small enough that a report for one of these scales hardly waits. */
 const SCALES_PER_TRANSACTION = 250;
+const RETRY_AFTER_MS = 5 * MINUTE_MS;
 
 /** Runs the timed rules. Any number of servers may do so at once. */
 export interface Reviewer {
@@ -17,10 +27,11 @@ export interface Reviewer {
   reviewNow(imeis: string[]): Promise<void>;
 }
 
-export async function startReviewer({
-  database,
-  clock,
-}: Pick<Context, 'database' | 'clock'>): Promise<Reviewer> {
+interface ReviewContext extends Pick<Context, 'database' | 'clock'> {
+  log: Pick<Context['log'], 'error'>;
+}
+
+export async function startReviewer({ database, clock, log: logger }: ReviewContext): Promise<Reviewer> {
   const beat = trackUptime(database.db);
   await beat(clock.now());
 
@@ -42,14 +53,31 @@ export async function startReviewer({
     });
   }
 
+  async function reviewNow(imeis: string[]): Promise<void> {
+    await review((db, now) => lockScales(db, now, imeis));
+  }
+
+  /** Sets aside the scale that fails a batch, or it would stand first in line for ever and stop all the others. */
+  async function reviewSingly(error: unknown): Promise<number> {
+    if (!mayBeOneRowsFault(error)) throw error;
+    const scales = await findScalesDueForReview(database.db, clock.now(), SCALES_PER_TRANSACTION);
+    for (const { id, imei } of scales) {
+      await reviewNow([imei]).catch((err: unknown) => {
+        logger.error({ err }, `The timed rules failed for scale ${id}`);
+        return postponeReview(database.db, id, clock.now() + RETRY_AFTER_MS);
+      });
+    }
+    return scales.length;
+  }
+
   return {
+    reviewNow,
     async reviewDue() {
+      const lockDue = (db: Db, now: number): Promise<WatchedScale[]> =>
+        lockScalesDueForReview(db, now, SCALES_PER_TRANSACTION);
       let count;
-      do count = await review((db, now) => lockScalesDueForReview(db, now, SCALES_PER_TRANSACTION));
+      do count = await review(lockDue).catch(reviewSingly);
       while (count === SCALES_PER_TRANSACTION);
-    },
-    async reviewNow(imeis) {
-      await review((db, now) => lockScales(db, now, imeis));
     },
   };
 }

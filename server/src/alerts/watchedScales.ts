@@ -21,13 +21,26 @@ export function lockScales(db: Db, now: number, imeis: string[]): Promise<Watche
   return lock(db, now, sql`${imeis}::text[]`);
 }
 
+function due(now: number, limit: number): RawBuilder<unknown> {
+  return sql`from scales s join scale_status t on t.scale_id = s.id
+    where t.review_at <= ${isoTime(now)} order by t.review_at limit ${limit}`;
+}
+
 /** Waits for nobody: a scale that another transaction holds is left for the next turn. */
 export function lockScalesDueForReview(db: Db, now: number, limit: number): Promise<WatchedScale[]> {
-  const due = sql<string[]>`array(
-    select imei from scales s join scale_status t on t.scale_id = s.id
-    where t.review_at <= ${isoTime(now)} order by t.review_at limit ${limit}
-    for no key update of s, t skip locked)`;
-  return lock(db, now, due);
+  return lock(db, now, sql`array(select imei ${due(now, limit)} for no key update of s, t skip locked)`);
+}
+
+export async function findScalesDueForReview(
+  db: Db,
+  now: number,
+  limit: number,
+): Promise<{ id: string; imei: string }[]> {
+  return (await sql<{ id: string; imei: string }>`select id, imei ${due(now, limit)}`.execute(db)).rows;
+}
+
+export async function postponeReview(db: Db, scaleId: string, until: number): Promise<void> {
+  await sql`update scale_status set review_at = ${isoTime(until)} where scale_id = ${scaleId}`.execute(db);
 }
 
 export async function saveScales(db: Db, scales: readonly WatchedScale[]): Promise<void> {

@@ -6,6 +6,7 @@ import { checkReadings } from '@beehive/core/reading';
 
 import { isoTime } from '../clock';
 import { asOwner } from '../database/asUser';
+import { mayBeOneRowsFault } from '../database/rowFault';
 import type { Feature } from '../feature';
 import { bearerToken } from '../http/callers';
 import { ApiError } from '../http/errors';
@@ -14,14 +15,6 @@ import { hashSecret } from '../secrets';
 import { groupCommit } from './groupCommit';
 import { ingestGroup } from './pipeline';
 import type { Receipt, Upload } from './upload';
-
-/** SQLSTATE classes: bad data, a broken constraint, a deadlock, a size limit, an error raised by a trigger. */
-const ROW_FAULT = /^(22|23|40|54|P0)...$/;
-
-function mayBeOneItemsFault(error: unknown): boolean {
-  const { code = '' } = error as { code?: string };
-  return error instanceof TypeError || error instanceof RangeError || ROW_FAULT.test(code);
-}
 
 async function requireKey(request: FastifyRequest): Promise<void> {
   if (bearerToken(request)) return;
@@ -36,7 +29,7 @@ export const ingest: Feature = (app, { database, clock, settings }) => {
     keyOf: ({ imei }) => imei,
     commit: (uploads) =>
       database.db.transaction().execute((db) => ingestGroup(db, uploads, clock.now(), !settings.standIn)),
-    mayBeOneItemsFault,
+    mayBeOneItemsFault: mayBeOneRowsFault,
   });
 
   app.post(

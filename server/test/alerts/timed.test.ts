@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { startTestServer, type TestServer } from '../support/testServer';
@@ -165,4 +166,18 @@ describe('evening report', () => {
     await goTo('2026-06-20T21:00:00Z');
     expect(await reports(hive)).toMatchObject([{ day: '2026-06-13', netKg: null, yieldKg: null }]);
   });
+});
+
+test("a scale that the database cannot work with stops no other scale's rules, and catches up once mended", async () => {
+  const [broken, sound] = [await watchHive(server), await watchHive(server)];
+  for (const hive of [broken, sound]) await hive.scale.report([{ grossKg: 50 }]);
+  const { db } = server.context.database;
+  await sql`alter table outbox add constraint poison check (user_id <> ${sql.lit(broken.user.id)})`.execute(
+    db,
+  );
+  await sound.wait(180);
+  expect([await broken.sent(), await sound.sent()]).toEqual([[], ['scale_silent']]);
+  await sql`alter table outbox drop constraint poison`.execute(db);
+  await broken.wait(5);
+  expect(await broken.sent()).toEqual(['scale_silent']);
 });
