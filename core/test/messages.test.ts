@@ -24,7 +24,7 @@ test.each([
   [
     'evening_report',
     { netKg: 34.2, yieldKg: 0.4, tempInC: null, tempOutC: 0 },
-    'Hive 2: net 34.2 kg, yield +0.4 kg, inside – °C, outside 0.0 °C.',
+    'Hive 2: net 34.2 kg, yield +0.4 kg, outside 0.0 °C.',
   ],
   [
     'evening_report',

@@ -15,8 +15,6 @@ export interface AlertWording {
   body: string;
 }
 
-const NO_FIGURE = '–';
-
 function wordDetail(alert: NamedAlert, language: Language): string {
   const texts = textsFor(language).detail;
   const { number, signed, day, localTime } = formatterFor(language);
@@ -52,13 +50,14 @@ function wordDetail(alert: NamedAlert, language: Language): string {
       const { netKg, yieldKg, daysCovered, tempInC, tempOutC } = alert.payload;
       if (netKg === null) return say(texts.eveningWithoutReading);
       const days = daysCovered ?? 1;
-      return say(days > 1 ? texts.eveningAfterGap : texts.evening, {
-        days: number(days, 0),
-        net: number(netKg),
-        yield: yieldKg === null ? NO_FIGURE : signed(yieldKg),
-        inside: tempInC === null ? NO_FIGURE : number(tempInC),
-        outside: tempOutC === null ? NO_FIGURE : number(tempOutC),
-      });
+      const yieldText = days > 1 ? texts.eveningYieldAfterGap : texts.eveningYield;
+      const figures = [
+        say(texts.eveningNet, { net: number(netKg) }),
+        yieldKg !== null && say(yieldText, { yield: signed(yieldKg), days: number(days, 0) }),
+        tempInC !== null && say(texts.eveningInside, { degrees: number(tempInC) }),
+        tempOutC !== null && say(texts.eveningOutside, { degrees: number(tempOutC) }),
+      ];
+      return say(texts.evening, { figures: figures.filter(Boolean).join(', ') });
     }
   }
 }

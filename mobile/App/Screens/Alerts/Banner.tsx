@@ -9,11 +9,10 @@ import { SECOND_MS } from '@beehive/core/time';
 import { Icon } from 'App/Components/Icon';
 import { IconButton } from 'App/Components/IconButton';
 import { columnStyle, Fill } from 'App/Components/Layout';
-import { panelFrame } from 'App/Components/Panel';
 import { Text } from 'App/Components/Text';
 import { Touchable } from 'App/Components/Touchable';
 import type { PushMessage } from 'App/Services/Push/PushChannel';
-import { space } from 'App/Theme';
+import { sizes, space } from 'App/Theme';
 
 import { DropdownAlert } from './DropdownAlert';
 import { KINDS } from './kinds';
@@ -29,12 +28,11 @@ interface BannerProps {
 }
 
 const Card = styled.View<{ $danger: boolean }>`
-  ${panelFrame}
   flex-direction: row;
   align-items: flex-start;
-  gap: 0px;
   margin: ${space.s}px;
-  padding: 0px;
+  border-radius: ${sizes.radius}px;
+  background-color: ${({ theme, $danger }) => theme.colors[$danger ? 'danger' : 'text']};
 `;
 
 const Target = styled(Touchable)`
@@ -69,22 +67,22 @@ export function Banner({ message, others, onPress, onClose }: BannerProps): Reac
       <View style={{ ...columnStyle, paddingTop: top, paddingLeft: left, paddingRight: right }}>
         <Card $danger={isDanger} role="alert" testID="banner">
           <Target onPress={onPress}>
-            <Icon name={KINDS[type].icon} tone={isDanger ? 'danger' : 'hive'} />
+            <Icon name={KINDS[type].icon} tone="page" />
             <Fill>
-              <Text bold numberOfLines={2}>
+              <Text tone="page" bold numberOfLines={2}>
                 {title}
               </Text>
-              <Text variant="small" numberOfLines={4}>
+              <Text tone="page" variant="small" numberOfLines={4}>
                 {body}
               </Text>
               {others > 0 && (
-                <Text variant="small" bold>
+                <Text tone="page" variant="small" bold>
                   {t('push.more', { count: others })}
                 </Text>
               )}
             </Fill>
           </Target>
-          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          <IconButton tone="page" icon="close" label={t('common.close')} onPress={onClose} />
         </Card>
       </View>
     </DropdownAlert>

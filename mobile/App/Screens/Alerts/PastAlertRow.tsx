@@ -12,7 +12,8 @@ import { openNotice } from './openNotice';
 
 export const PastAlertRow = memo(function PastAlertRow({ alert }: { alert: Alert }): ReactElement {
   const { t } = useTranslation();
-  const { title, body } = wordAlert(alert, currentLanguage());
+  const { title, detail, time } = wordAlert(alert, currentLanguage());
+  const body = alert.type === 'scale_silent' ? detail : `${detail}\n${time}`;
   const onPress = (): void => openNotice(alert);
 
   if (alert.resolvedAt === null || !isLoss(alert)) {
