@@ -2,6 +2,7 @@ import { Command } from 'commander';
 
 import { startServer } from './server';
 import { readSettings, StartupError } from './settings';
+import { closeOnSignal } from './shutdown';
 
 const program = new Command('beehive-scale')
   .description('Server and web portal for beehives on GSM scales')
@@ -9,7 +10,7 @@ const program = new Command('beehive-scale')
   .action(async ({ standIn = false }: { standIn?: boolean }) => {
     const server = await startServer({ settings: readSettings(process.env, standIn) });
     console.log(`The portal is at ${server.url}/app/`);
-    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+    closeOnSignal(server.close);
   });
 
 await program.parseAsync().catch((error: unknown) => {

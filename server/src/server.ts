@@ -3,8 +3,10 @@ import type { Database } from './database/database';
 import { openDatabase } from './database/open';
 import type { App, Context } from './feature';
 import { FEATURES } from './features';
-import { createApp } from './http/app';
+import { createApp, drain, listen } from './http/app';
 import { requireCallers } from './http/callers';
+import { compressReplies } from './http/compression';
+import { describeRoutes } from './http/openapi';
 import { servePortal } from './http/portal';
 import { createMailer } from './mail/mailer';
 import { Scheduler } from './scheduler';
@@ -30,22 +32,24 @@ export interface RunningServer {
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { settings, clock = systemClock } = options;
-  const app = createApp(options.logLevel ?? 'info');
+  const app = createApp(settings, options.logLevel ?? 'info');
   const { log } = app;
   const database = options.database ?? (await openDatabase(settings));
   const scheduler = new Scheduler(log);
   const context: Context = { settings, clock, database, scheduler, log, mailer: createMailer(settings, log) };
   const close = async (): Promise<void> => {
-    await Promise.all([app.close(), scheduler.stop()]);
+    await Promise.all([drain(app), scheduler.stop()]);
     await database.close();
   };
 
   try {
     requireCallers(app, context);
-    await servePortal(app, options.portalDir);
+    await compressReplies(app);
+    await describeRoutes(app);
+    await servePortal(app, settings, options.portalDir);
     for (const feature of FEATURES) await feature(app, context);
     if (database.upkeep) scheduler.add(database.upkeep);
-    const url = await app.listen({ port: settings.port, host: settings.host });
+    const url = await listen(app, settings);
     if (!options.clock) scheduler.start();
     return { url, app, context, close };
   } catch (error) {

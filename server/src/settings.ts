@@ -1,14 +1,20 @@
-import { BlockList, isIP } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { z } from 'zod';
 
+import { isLoopback } from './http/loopback';
+
 /** A fault that the operator can mend. It is printed without a stack. */
 export class StartupError extends Error {}
 
+export const SHORTEST_SECRET = 16;
+
+const PORT_RULE = 'must be a port number from 0 to 65535';
+const proxySchema = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
 const environmentSchema = z.object({
-  PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
+  PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65_535, PORT_RULE).default(3000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
@@ -18,7 +24,18 @@ const environmentSchema = z.object({
     .string()
     .includes('@', 'must hold an e-mail address')
     .default('Beehive Scale <beehive@localhost>'),
-  ADMIN_TOKEN: z.string().optional(),
+  ADMIN_TOKEN: z
+    .string()
+    .regex(/^[!-~]+$/, 'must be ASCII with no spaces')
+    .optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.toLowerCase().split(/[\s,]+/))
+    .refine(
+      (proxies) => proxies.every((proxy) => proxySchema.safeParse(proxy).success && !proxy.endsWith('/0')),
+      "must list the proxies' addresses or subnets, such as 10.0.0.0/8, or be loopback",
+    )
+    .optional(),
   WEATHER_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s):// address' }).optional(),
   MAPBOX_TOKEN: z.string().startsWith('pk.', 'must be a public token, starting with pk.').optional(),
 });
@@ -34,15 +51,10 @@ export interface Settings {
   mailDir: string;
   mailFrom: string;
   adminToken?: string;
+  /** Whose X-Forwarded-For header is believed. */
+  trustedProxies?: string[];
   weatherUrl?: string;
   mapboxToken?: string;
-}
-
-function isLoopback(host: string): boolean {
-  const loopback = new BlockList();
-  loopback.addSubnet('127.0.0.0', 8);
-  loopback.addAddress('::1', 'ipv6');
-  return host === 'localhost' || loopback.check(host, isIP(host) === 6 ? 'ipv6' : 'ipv4');
 }
 
 export function readSettings(environment: NodeJS.ProcessEnv, standIn: boolean): Settings {
@@ -59,6 +71,12 @@ export function readSettings(environment: NodeJS.ProcessEnv, standIn: boolean): 
       `HOST: the stand-in lets anyone sign in, so it listens only on loopback, not ${env.HOST}`,
     );
   }
+  const isReachable = !isLoopback(env.HOST) || env.TRUST_PROXY !== undefined;
+  if (isReachable && env.ADMIN_TOKEN && env.ADMIN_TOKEN.length < SHORTEST_SECRET) {
+    throw new StartupError(
+      `ADMIN_TOKEN: must have at least ${SHORTEST_SECRET} characters on a server that others can reach`,
+    );
+  }
   const defaultMailDir = standIn
     ? path.join(tmpdir(), `beehive-mail-${process.pid}`)
     : path.join(env.DATA_DIR, 'mail');
@@ -72,6 +90,7 @@ export function readSettings(environment: NodeJS.ProcessEnv, standIn: boolean): 
     mailDir: path.resolve(env.MAIL_DIR ?? defaultMailDir),
     mailFrom: env.MAIL_FROM,
     adminToken: env.ADMIN_TOKEN,
+    trustedProxies: env.TRUST_PROXY,
     weatherUrl: env.WEATHER_URL,
     mapboxToken: env.MAPBOX_TOKEN,
   };

@@ -1,8 +1,13 @@
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
+
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { ZodError } from 'zod';
 
 import type { ErrorBody } from '@beehive/core/api/error';
 import { MAX_BODY_BYTES } from '@beehive/core/limits';
+
+import { DatabaseUnavailableError } from '../database/unavailable';
 
 /** A refusal whose code and message are meant for the caller. */
 export class ApiError extends Error {
@@ -34,7 +39,15 @@ export function fromSchemaError({ issues: [issue] }: ZodError, part: string): Ap
     : new ApiError(400, 'invalid_input', `${field}: ${problem}`, field);
 }
 
-/** By constraint name, SQLSTATE or Fastify's error code. */
+const DISK_FULL = new ApiError(
+  503,
+  'disk_full',
+  "The server's disk is full, so nothing was stored; try again later",
+);
+const UNAVAILABLE = new ApiError(503, 'database_unavailable', 'The database does not answer; try again');
+const CLASH = new ApiError(409, 'conflict', 'Something else changed this at the same moment; try again');
+
+/** By constraint name, SQLSTATE, SQLSTATE class or Fastify's error code. */
 const KNOWN_ERRORS: Record<string, ApiError> = {
   imei_has_one_owner: new ApiError(409, 'scale_already_registered', 'Scale already registered', 'imei'),
   main_scale_has_same_owner: invalidField('parentScaleId', 'must be one of your own scales'),
@@ -46,6 +59,12 @@ const KNOWN_ERRORS: Record<string, ApiError> = {
   ),
   '42501': new ApiError(403, 'owner_only', "Only the scale's owner can do this"),
   P0002: scaleNotFound(),
+  '22': new ApiError(400, 'invalid_input', 'A value is outside what can be stored'),
+  '23503': CLASH,
+  '40': UNAVAILABLE,
+  '53': UNAVAILABLE,
+  '53100': DISK_FULL,
+  '58': UNAVAILABLE,
   FST_ERR_CTP_BODY_TOO_LARGE: new ApiError(
     413,
     'body_too_large',
@@ -56,7 +75,10 @@ const KNOWN_ERRORS: Record<string, ApiError> = {
 
 function toApiError(error: FastifyError & { constraint?: string }): ApiError {
   if (error instanceof ApiError) return error;
-  const known = KNOWN_ERRORS[error.constraint ?? ''] ?? KNOWN_ERRORS[error.code];
+  if (error instanceof DatabaseUnavailableError)
+    return /no space left/i.test(String(error.cause)) ? DISK_FULL : UNAVAILABLE;
+  const code = String(error.code);
+  const known = KNOWN_ERRORS[error.constraint ?? ''] ?? KNOWN_ERRORS[code] ?? KNOWN_ERRORS[code.slice(0, 2)];
   if (known) return known;
   if (error.statusCode && error.statusCode < 500)
     return new ApiError(error.statusCode, 'bad_request', error.message);
@@ -67,5 +89,29 @@ export function replyWithError(error: FastifyError, request: FastifyRequest, rep
   const { status, code, message, field } = toApiError(error);
   if (status >= 500)
     request.log.error({ err: error }, `${request.method} ${request.routeOptions.url} failed`);
-  void reply.code(status).send({ code, message, field } satisfies ErrorBody);
+  if (status === 503) reply.header('retry-after', 10);
+  void reply
+    .code(status)
+    .type('application/json')
+    .send({ code, message, field } satisfies ErrorBody);
+}
+
+const UNREADABLE: Record<string, ApiError> = {
+  ERR_HTTP_REQUEST_TIMEOUT: new ApiError(408, 'request_timeout', 'The request took too long to arrive'),
+  HPE_HEADER_OVERFLOW: new ApiError(
+    431,
+    'headers_too_large',
+    'The address and headers may hold at most 16 KB',
+  ),
+};
+
+/** For what never became a request. */
+export function replyToUnreadable(error: ConnectionError, socket: Socket): void {
+  const { status, code, message } =
+    UNREADABLE[error.code] ?? new ApiError(400, 'bad_request', 'This is not a valid HTTP request');
+  const body = JSON.stringify({ code, message } satisfies ErrorBody);
+  const headers = `content-type: application/json\r\ncontent-length: ${body.length}\r\nconnection: close`;
+  if (socket.writable)
+    socket.write(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\n${headers}\r\n\r\n${body}`);
+  socket.destroy();
 }

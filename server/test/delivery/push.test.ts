@@ -1,3 +1,6 @@
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
+
 import { once } from 'node:events';
 
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
@@ -261,4 +264,14 @@ test('pushes are kept for 30 days', async () => {
   expect((await pushesOf(user)).items).toHaveLength(1);
   server.clock.advance(1);
   expect((await pushesOf(user)).items).toEqual([]);
+});
+test('a request that offers HTTP/2 is served as a plain one', async () => {
+  const { scale } = await keeper();
+  const headers = { connection: 'Upgrade', upgrade: 'h2c', authorization: `Bearer ${scale.deviceKey}` };
+  const call = request(`${server.url}/ingest`, { method: 'POST', headers, agent: false });
+  const [reply] = await once(
+    call.end(JSON.stringify({ imei: scale.imei, readings: [{ grossKg: 40 }] })),
+    'response',
+  );
+  expect(await json(reply)).toMatchObject({ stored: 1 });
 });
