@@ -1,5 +1,3 @@
-import '../support/fakeBlePlx';
-
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 import { imeiFromSerial } from '@beehive/core/imei';

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Stack } from 'App/Components/Layout';
+import { Notice } from 'App/Components/Notice';
 import { Page } from 'App/Components/Page';
 import { Panel } from 'App/Components/Panel';
 import { EmptyState } from 'App/Components/States';
@@ -16,8 +17,8 @@ import { radio as platformRadio } from 'App/Services/Bluetooth/radio';
 import { ClockNote } from './ClockNote';
 import { CommandButtons } from './CommandButtons';
 import { ConnectionStatus } from './ConnectionStatus';
+import { HistoryChart } from './HistoryChart';
 import { HistoryPanel } from './HistoryPanel';
-import { Note } from './Note';
 import { ReplyPanel } from './ReplyPanel';
 import { UploadStatus } from './UploadStatus';
 import { useScaleSession } from './useScaleSession';
@@ -27,6 +28,7 @@ function Session({ scale, radio }: ScaleProps & { radio: ScaleRadio }): ReactEle
   const session = useScaleSession(radio, scale);
   const { connection, clockOffsetMs, asking, reply, history, latest } = useStore(session.store);
   const uploads = useUploads().find(({ scaleId }) => scaleId === scale.id);
+  const [isDragging, setIsDragging] = useState(false);
   const isConnected = connection === 'connected';
 
   const ask = (command: Command): void => void session.ask(command);
@@ -44,13 +46,18 @@ function Session({ scale, radio }: ScaleProps & { radio: ScaleRadio }): ReactEle
         onSaveAgain={() => session.saveHistory()}
       >
         {uploads && history.status !== 'running' && <UploadStatus uploads={uploads} />}
-        {scale.role === 'viewer' && <Note icon="eye-outline">{t('bluetooth.history.viewOnly')}</Note>}
+        {scale.role === 'viewer' && (
+          <Notice icon="eye-outline" tone="text">
+            {t('bluetooth.history.viewOnly')}
+          </Notice>
+        )}
       </HistoryPanel>
+      <HistoryChart readings={history.chart} onDragChange={setIsDragging} />
     </Stack>
   );
 
   return (
-    <Page>
+    <Page scrollEnabled={!isDragging}>
       {radio.isSimulated && (
         <Text variant="small" tone="muted">
           {t('bluetooth.simulated')}
@@ -60,14 +67,14 @@ function Session({ scale, radio }: ScaleProps & { radio: ScaleRadio }): ReactEle
         connection={connection}
         scaleName={scale.name}
         onConnect={() => void session.connect()}
-      />
-      <CommandButtons
-        disabled={!isConnected}
-        asking={asking}
-        isFetchingHistory={history?.status === 'running'}
-        onAsk={ask}
-        onHistory={() => session.fetchHistory()}
-      />
+      >
+        <CommandButtons
+          disabled={!isConnected}
+          asking={asking}
+          onAsk={ask}
+          onHistory={() => session.fetchHistory()}
+        />
+      </ConnectionStatus>
       <ClockNote offsetMs={clockOffsetMs} />
       {/* What was asked last stands next to the buttons, where a small screen shows it. */}
       {latest === 'reply' ? [replyPanel, historyPanel] : [historyPanel, replyPanel]}

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@beehive/core/time';
-
-import { Note } from './Note';
+import { Notice } from 'App/Components/Notice';
 
 const TOLERANCE_MS = 2 * MINUTE_MS;
 
@@ -22,8 +21,8 @@ export function ClockNote({ offsetMs }: { offsetMs: number }): ReactElement | nu
   const amount = t(`bluetooth.clock.${unit}`, { count: Math.round(size / unitMs) });
 
   return (
-    <Note icon="clock-alert-outline" tone="danger">
+    <Notice icon="clock-alert-outline" tone="danger">
       {t(offsetMs > 0 ? 'bluetooth.clock.ahead' : 'bluetooth.clock.behind', { amount })}
-    </Note>
+    </Notice>
   );
 }

@@ -19,18 +19,11 @@ const Cell = styled.View`
 interface CommandButtonsProps {
   disabled: boolean;
   asking: Command | null;
-  isFetchingHistory: boolean;
   onAsk: (command: Command) => void;
   onHistory: () => void;
 }
 
-export function CommandButtons({
-  disabled,
-  asking,
-  isFetchingHistory,
-  onAsk,
-  onHistory,
-}: CommandButtonsProps): ReactElement {
+export function CommandButtons({ disabled, asking, onAsk, onHistory }: CommandButtonsProps): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -40,7 +33,7 @@ export function CommandButtons({
           <Button
             label={t(`bluetooth.commands.${command}`)}
             disabled={disabled}
-            busy={command === 'history' ? isFetchingHistory : command === asking}
+            busy={command === asking}
             onPress={command === 'history' ? onHistory : () => onAsk(command)}
           />
         </Cell>

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, AppState } from 'react-native';
 import { useTheme } from 'styled-components/native';
@@ -11,7 +11,7 @@ import { Text } from 'App/Components/Text';
 import type { Connection } from 'App/Services/Bluetooth/ScaleSession';
 import { settingsLinkFor } from 'App/Services/Bluetooth/phoneSettings';
 
-import { Problem } from './Note';
+import { Problem } from './Problem';
 
 interface ObstacleProps {
   failure: Failure;
@@ -55,16 +55,23 @@ interface ConnectionStatusProps {
   connection: Connection;
   scaleName: string;
   onConnect: () => void;
+  /** The buttons. Hints go under them, so that they don't move from under a waiting thumb. */
+  children: ReactNode;
 }
 
-export function ConnectionStatus({ connection, scaleName, onConnect }: ConnectionStatusProps): ReactElement {
+export function ConnectionStatus({
+  connection,
+  scaleName,
+  onConnect,
+  children,
+}: ConnectionStatusProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isTrying = connection === 'searching' || connection === 'connecting';
   const isConnected = connection === 'connected';
 
   return (
-    <Stack>
+    <Stack $gap="m">
       <Inline $spread $wrap $gap="m">
         <Inline accessible role="status" aria-live="polite">
           {isTrying ? (
@@ -84,8 +91,9 @@ export function ConnectionStatus({ connection, scaleName, onConnect }: Connectio
           {scaleName}
         </Text>
       </Inline>
-      {isTrying && <Text tone="muted">{t(`bluetooth.connection.${connection}Hint`)}</Text>}
       {!isTrying && !isConnected && <Obstacle failure={connection} onConnect={onConnect} />}
+      {children}
+      {isTrying && <Text tone="muted">{t(`bluetooth.connection.${connection}Hint`)}</Text>}
     </Stack>
   );
 }

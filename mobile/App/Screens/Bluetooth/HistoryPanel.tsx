@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from 'App/Components/Button';
 import { Stack } from 'App/Components/Layout';
+import { Notice } from 'App/Components/Notice';
 import { Panel } from 'App/Components/Panel';
 import { ProgressBar } from 'App/Components/ProgressBar';
 import { NO_VALUE, useFormat } from 'App/Hooks/useFormat';
 import type { HistoryState } from 'App/Services/Bluetooth/HistoryDownload';
 
-import { Note, Problem } from './Note';
+import { Problem } from './Problem';
 import { useCounted } from './useCounted';
 
 interface HistoryPanelProps {
@@ -32,16 +33,18 @@ function Ending({
   if (status === 'running') return <Button label={t('common.cancel')} kind="secondary" onPress={onCancel} />;
   if (status === 'whole') {
     return (
-      <Note icon="check-circle-outline">
+      <Notice icon="check-circle-outline" tone="text">
         {t(total ? 'bluetooth.history.whole' : 'bluetooth.history.empty')}
-      </Note>
+      </Notice>
     );
   }
   const isFault = status !== 'cancelled';
   return (
     <>
       {isConnected && isFault && <Problem>{t(`bluetooth.failures.${status}`)}</Problem>}
-      <Note icon="pause-circle-outline">{t('bluetooth.history.incomplete')}</Note>
+      <Notice icon="pause-circle-outline" tone="text">
+        {t('bluetooth.history.incomplete')}
+      </Notice>
       {isConnected && (
         <Button label={t(isFault ? 'common.retry' : 'bluetooth.history.resume')} onPress={onResume} />
       )}

@@ -8,6 +8,7 @@ import type { Reading } from '@beehive/core/reading';
 import { HOUR_MS } from '@beehive/core/time';
 import { Button } from 'App/Components/Button';
 import { HiveWeight } from 'App/Components/Figures';
+import { Notice } from 'App/Components/Notice';
 import { Panel, ValueRow } from 'App/Components/Panel';
 import { Text } from 'App/Components/Text';
 import { NO_VALUE, useFormat } from 'App/Hooks/useFormat';
@@ -15,7 +16,7 @@ import { useNow } from 'App/Hooks/useNow';
 import type { ScaleProps } from 'App/Navigation/routes';
 import type { Command, Reply } from 'App/Services/Bluetooth/ScaleSession';
 
-import { Note, Problem } from './Note';
+import { Problem } from './Problem';
 
 /** About a metre. */
 const POSITION_DECIMALS = 5;
@@ -42,7 +43,7 @@ function Measurement({
   );
 }
 
-function Version({ scale, version }: ScaleProps & { version: ScaleVersion }): ReactElement {
+function Version({ version }: { version: ScaleVersion }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -50,10 +51,7 @@ function Version({ scale, version }: ScaleProps & { version: ScaleVersion }): Re
     <Panel label={t('bluetooth.commands.version')}>
       <ValueRow name={t('bluetooth.version.firmware')} value={version.firmwareVersion} />
       <ValueRow name={t('bluetooth.version.protocol')} value={String(version.protocolVersion)} />
-      <ValueRow
-        name={t('bluetooth.version.clock')}
-        value={format.localTime(version.clock, scale.utcOffsetMin, 'dateTime')}
-      />
+      <ValueRow name={t('bluetooth.version.clock')} value={format.phoneTime(version.clock, 'dateTime')} />
     </Panel>
   );
 }
@@ -83,7 +81,11 @@ function Settings({ scale, settings }: ScaleProps & { settings: DeviceSettings }
         value={t('bluetooth.clock.minutes', { count: settings.checkPeriodMin })}
       />
       <ValueRow name={t('bluetooth.settings.home')} value={home} />
-      {isOutdated && <Note icon="information-outline">{t('bluetooth.settings.outdated')}</Note>}
+      {isOutdated && (
+        <Notice icon="information-outline" tone="text">
+          {t('bluetooth.settings.outdated')}
+        </Notice>
+      )}
     </Panel>
   );
 }
@@ -101,7 +103,7 @@ export function ReplyPanel({ scale, reply, onRetry }: ReplyPanelProps): ReactEle
     case 'measure':
       return <Measurement scale={scale} reading={reply.reading} receivedAt={reply.receivedAt} />;
     case 'version':
-      return <Version scale={scale} version={reply.version} />;
+      return <Version version={reply.version} />;
     case 'settings':
       return reply.settings ? (
         <Settings scale={scale} settings={reply.settings} />

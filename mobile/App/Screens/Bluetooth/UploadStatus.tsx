@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from 'App/Components/Button';
 import { ConfirmDialog } from 'App/Components/Dialog';
 import { Stack } from 'App/Components/Layout';
+import { Notice } from 'App/Components/Notice';
 import { ProgressBar } from 'App/Components/ProgressBar';
 import { useFormat } from 'App/Hooks/useFormat';
 import { useOnline } from 'App/Hooks/useOnline';
 import { type ScaleUploads, useUploadQueue } from 'App/Queries/uploads';
 
-import { Note, Problem } from './Note';
+import { Problem } from './Problem';
 import { useCounted } from './useCounted';
 
 interface UploadStatusProps {
@@ -26,11 +27,17 @@ function Waiting({ uploads: { waiting, receipt, activity } }: UploadStatusProps)
   const sent = receipt ? receipt.stored + receipt.duplicates + receipt.rejected : 0;
 
   if (!isOnline)
-    return <Note icon="cloud-clock-outline">{t('bluetooth.upload.waiting', counted(waiting))}</Note>;
+    return (
+      <Notice icon="cloud-clock-outline" tone="text">
+        {t('bluetooth.upload.waiting', counted(waiting))}
+      </Notice>
+    );
   if (activity === 'backing_off') {
     return (
       <>
-        <Note icon="cloud-alert-outline">{t('bluetooth.upload.backingOff', counted(waiting))}</Note>
+        <Notice icon="cloud-alert-outline" tone="text">
+          {t('bluetooth.upload.backingOff', counted(waiting))}
+        </Notice>
         <Button label={t('common.retry')} kind="secondary" onPress={() => void queue.send()} />
       </>
     );
@@ -90,12 +97,12 @@ export function UploadStatus({ uploads }: UploadStatusProps): ReactElement {
     <Stack>
       {waiting > 0 && <Waiting uploads={uploads} />}
       {receipt && waiting === 0 && (
-        <Note icon="cloud-check-outline">
+        <Notice icon="cloud-check-outline" tone="text">
           {t('bluetooth.upload.receipt', {
             stored: format.number(receipt.stored, 0),
             duplicates: format.number(receipt.duplicates, 0),
           })}
-        </Note>
+        </Notice>
       )}
       {receipt && receipt.rejected > 0 && (
         <Problem>{t('bluetooth.upload.rejected', counted(receipt.rejected))}</Problem>

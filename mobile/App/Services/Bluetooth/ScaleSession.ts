@@ -47,17 +47,12 @@ export class ScaleSession {
   private readonly download: HistoryDownload;
   private client: ScaleClient | null = null;
   private attempt: AbortController | null = null;
-  /** The user asked for History, and has neither got it, nor cancelled it, nor been told that it timed out. */
-  private wantsHistory = false;
 
   /** With no sink, as for a viewer, history is shown and goes nowhere. */
   constructor(radio: ScaleRadio, scale: Scale, sink: ReadingSink | null) {
     this.radio = radio;
     this.scale = scale;
-    this.download = new HistoryDownload(sink, (history) => {
-      if (history.status !== 'running' && this.client) this.wantsHistory = false;
-      this.store.setState({ history });
-    });
+    this.download = new HistoryDownload(sink, (history) => this.store.setState({ history }));
   }
 
   async connect(): Promise<void> {
@@ -87,7 +82,8 @@ export class ScaleSession {
       this.client = client;
       await this.readVersion(client);
       show('connected');
-      this.resumeHistory();
+      const { history } = this.store.getState();
+      if (history && history.status !== 'whole' && history.status !== 'cancelled') this.fetchHistory();
     } catch (error) {
       fail(failureOf(error));
     }
@@ -105,18 +101,17 @@ export class ScaleSession {
     if (reply.kind === 'failure' && reply.failure === 'cancelled') return;
     // A lost link is told where the connection is.
     this.store.setState({ asking: null, reply: this.client ? reply : null });
-    this.resumeHistory();
+    this.continueHistory();
   }
 
   /** Resumes what was begun. After a whole download, it fetches what the scale has measured since. */
   fetchHistory(): void {
-    this.wantsHistory = true;
+    if (!this.client) return;
     this.store.setState({ asking: null, latest: 'history' });
-    this.resumeHistory();
+    void this.download.run(this.client);
   }
 
   cancelHistory(): void {
-    this.wantsHistory = false;
     if (!this.store.getState().asking) this.client?.cancel();
     this.download.stop('cancelled');
   }
@@ -131,16 +126,14 @@ export class ScaleSession {
     this.client?.close();
     this.client = null;
     this.store.setState({ asking: null });
-    this.stopHistoryIfRunning();
+    this.continueHistory();
   }
 
-  private stopHistoryIfRunning(): void {
-    if (this.store.getState().history?.status === 'running') this.download.stop('disconnected');
-  }
-
-  private resumeHistory(): void {
-    if (!this.client) this.stopHistoryIfRunning();
-    else if (this.wantsHistory) void this.download.run(this.client);
+  /** Picks up a download that gave way to another request, or stops it if the link has gone. */
+  private continueHistory(): void {
+    if (this.store.getState().history?.status !== 'running') return;
+    if (this.client) void this.download.run(this.client);
+    else this.download.stop('disconnected');
   }
 
   private async readVersion(client: ScaleClient): Promise<ScaleVersion> {
