@@ -63,6 +63,10 @@ export class SimulatedScale {
   measure(): Reading {
     const reading = this.hive.readingAt(this.clock());
     if (reading.at % this.intervalMs !== 0) this.offGridTimes.add(reading.at);
+    for (const at of this.offGridTimes) {
+      if (at > reading.at - MEMORY_MS) break;
+      this.offGridTimes.delete(at);
+    }
     return reading;
   }
 
