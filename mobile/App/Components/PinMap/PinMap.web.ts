@@ -1,0 +1,1 @@
+export { PinSketch as PinMap } from './PinSketch';

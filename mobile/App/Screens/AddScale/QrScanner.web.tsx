@@ -1,0 +1,4 @@
+/** The portal has no scanner, so the IMEI is typed. */
+export function QrScanner(): null {
+  return null;
+}
