@@ -119,7 +119,7 @@ test("another account's scale is not found, over HTTP or in SQL", async () => {
 
 test('every table has row-level security', async () => {
   const { rows } = await sql`
-    select tablename from pg_tables where schemaname = 'public' and not rowsecurity and tablename not like 'kysely%'
+    select tablename from pg_tables where schemaname = 'public' and not rowsecurity and tablename <> 'migrations'
   `.execute(database.db);
   expect(rows).toEqual([]);
 });

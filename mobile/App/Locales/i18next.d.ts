@@ -1,9 +1,9 @@
 import 'i18next';
 
-import type { Texts } from './en';
+import type en from './en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: Texts };
+    resources: { translation: typeof en };
   }
 }

@@ -3,7 +3,7 @@ import { initReactI18next } from 'react-i18next';
 
 import { type Language, LANGUAGES } from '@beehive/core/languages';
 
-import { englishAreas } from './en';
+import en from './en.json';
 import { languageDetector } from './platform';
 
 export const i18n = createInstance();
@@ -12,14 +12,12 @@ void i18n
   .use(languageDetector)
   .use(initReactI18next)
   .init({
-    resources: {},
+    resources: { en: { translation: en } },
     supportedLngs: LANGUAGES,
     fallbackLng: 'en',
     initAsync: false,
     interpolation: { escapeValue: false },
   });
-
-for (const area of englishAreas) i18n.addResourceBundle('en', 'translation', area, true);
 
 export function currentLanguage(): Language {
   return LANGUAGES.find((language) => language === i18n.language) ?? 'en';

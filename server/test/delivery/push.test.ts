@@ -1,7 +1,6 @@
+import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
-
-import { once } from 'node:events';
 
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
