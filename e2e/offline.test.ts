@@ -120,3 +120,24 @@ test('a scale that the user no longer has leaves the cache with all its answers'
   await see(page, 'No scales yet');
   await saved(page).not.toContain(scale.id);
 });
+
+test('Week and the last chart open with no network', async () => {
+  const { page } = await openWithScale({ serviceWorkers: 'allow' });
+  await press(page, 'Linden meadow');
+  await openTab(page, 'Week');
+  await saved(page).toContain('cutoffAt');
+  await openTab(page, 'Chart');
+  await page.getByRole('radio', { name: '24 h' }).click();
+  await page.getByRole('radio', { name: 'Day', exact: true }).click();
+  await see(page, /mean of the day/);
+  await page.clock.fastForward(5000);
+  await saved(page).toMatch(/res\W+day\W+from/);
+  await restartOffline(page);
+
+  await press(page, 'Linden meadow');
+  await openTab(page, 'Week');
+  await see(page, OFFLINE_STRIP);
+  expect(await page.getByTestId('log:2026-06-10').innerText()).toContain('+1.2');
+  await openTab(page, 'Chart');
+  await see(page, /mean of the day/);
+});
