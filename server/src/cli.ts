@@ -1,19 +1,22 @@
 import { Command } from 'commander';
 
-import { startServer } from './server';
-import { readSettings, StartupError } from './settings';
-import { closeOnSignal } from './shutdown';
+import { addOperatorCommands } from './operator/commands';
+import { explain } from './operator/explain';
+import { serve } from './operator/serve';
+import { VERSION } from './version';
 
 const program = new Command('beehive-scale')
-  .description('Server and web portal for beehives on GSM scales')
-  .option('--stand-in', 'empty and in memory; any e-mail signs in with the code 000000')
-  .action(async ({ standIn = false }: { standIn?: boolean }) => {
-    const server = await startServer({ settings: readSettings(process.env, standIn) });
-    console.log(`The portal is at ${server.url}/app/`);
-    closeOnSignal(server.close);
-  });
+  .description(
+    'Server and web portal for beehives on GSM scales. Settings come from the environment, such as PORT, HOST, DATA_DIR, DATABASE_URL and SMTP_URL.',
+  )
+  .version(VERSION)
+  .enablePositionalOptions();
 
-await program.parseAsync().catch((error: unknown) => {
-  if (error instanceof StartupError) program.error(error.message);
-  throw error;
-});
+program
+  .command('serve', { isDefault: true })
+  .description('run the server and the portal (the default)')
+  .option('--stand-in', 'empty and in memory; any e-mail signs in with the code 000000', false)
+  .action(serve);
+addOperatorCommands(program);
+
+await program.parseAsync().catch((error: unknown) => program.error(explain(error)));

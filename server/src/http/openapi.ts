@@ -1,5 +1,6 @@
 import fastifySwagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 import { errorSchema } from '@beehive/core/api/error';
 
@@ -26,7 +27,7 @@ export async function describeRoutes(app: App): Promise<void> {
       const { url, route, schema = {} } = described;
       const caller = url === '/ingest' ? 'device' : (route.config?.caller ?? 'user');
       const response = {
-        ...(schema.response ?? { '2xx': { description: 'Success' } }),
+        ...(schema.response ?? { '2xx': z.unknown().describe('Success') }),
         default: errorSchema.describe('A refusal or a failure'),
       };
       const security = caller === 'anyone' ? [] : [{ [caller]: [] }];
