@@ -15,6 +15,10 @@ interface ColonyDay {
   eatenKg: number;
 }
 
+function sum(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
 /** The weight of a hive that nobody disturbs. */
 export class Colony {
   private readonly seed: number;
@@ -57,10 +61,13 @@ export class Colony {
         BEST_DAY_KG * strength * bloom * weatherOfDay(day).sunshine * (0.8 + 0.4 * chance(this.seed, day))
       );
     });
-    const eatenKg = gathered.reduce((sum, kg) => sum + kg) / CYCLE_DAYS;
+    // Bees that stay in use far less than bees that fly.
+    const appetites = gathered.map((_, index) => 0.25 + weatherOfDay(cycle * CYCLE_DAYS + index).sunshine);
+    const kgPerAppetite = sum(gathered) / sum(appetites);
 
     let storesKg = 0;
-    return gathered.map((gatheredKg) => {
+    return gathered.map((gatheredKg, index) => {
+      const eatenKg = kgPerAppetite * (appetites[index] ?? 0);
       const day = { storesKg, gatheredKg, eatenKg };
       storesKg += gatheredKg - eatenKg;
       return day;
