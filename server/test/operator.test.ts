@@ -77,6 +77,6 @@ test('the OpenAPI description gives each route its summary, caller and schemas',
   expect(JSON.stringify(paths['/admin/devices'].post.requestBody)).toContain('deviceKey');
   const { security, requestBody, responses } = paths['/scales'].post;
   expect(security).toEqual([{ user: [] }]);
-  expect(requestBody.content['application/json'].schema.required).toEqual(['imei', 'name']);
+  expect(requestBody.content['application/json'].schema.required).toEqual(['name', 'imei']);
   expect(Object.keys(responses)).toEqual(['201', 'default']);
 });
