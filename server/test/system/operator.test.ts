@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { sql } from 'kysely';
+import pg from 'pg';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { imeiFromSerial } from '@beehive/core/imei';
@@ -24,7 +25,7 @@ let dir: string;
 const run = (...args: string[]) => runCommand(args, server.env);
 const saying = (exitCode: number, text: string) => ({ exitCode, output: expect.stringContaining(text) });
 
-/** Every row and sequence, read by other means than the backup's. */
+/** Every row, foreign key and trigger, read by other means than the backup's. */
 async function contents(env: Record<string, string>) {
   const { db, close } = await openDatabase(readSettings(env, false));
   const select = async (query: string) => (await sql.raw<any>(query).execute(db)).rows;
@@ -37,6 +38,22 @@ async function contents(env: Record<string, string>) {
     union all select tgname || tgenabled::text from pg_trigger where not tgisinternal`);
   await close();
   return { all, rules: rules.map(({ name }) => name).sort() };
+}
+
+/** As the manual sets one up: its owner is no superuser. */
+async function databaseOfPlainAccount() {
+  const url = new URL(await createPostgresDatabase());
+  const name = url.pathname.slice(1);
+  const admin = new pg.Client(url.href);
+  await admin.connect();
+  await admin.query('create role beehive_user nologin').catch((error) => {
+    if (!['42710', '23505'].includes(error.code)) throw error;
+  });
+  await admin.query(`
+    create role ${name} login password 'test' in role beehive_user;
+    alter database ${name} owner to ${name}`);
+  await admin.end();
+  return Object.assign(url, { username: name, password: 'test' }).href;
 }
 
 beforeAll(async () => {
@@ -103,7 +120,7 @@ test('a restored backup and a moved database match the original row for row, and
   expect(original.all.alerts).not.toEqual([]);
   const [file, cut] = [path.join(dir, 'whole'), path.join(dir, 'cut')];
   const restored = { DATA_DIR: path.join(dir, 'restored') };
-  const moved = { DATABASE_URL: await createPostgresDatabase() };
+  const moved = { DATABASE_URL: await databaseOfPlainAccount() };
 
   expect(await run('backup', file)).toEqual(saying(0, '6,000 readings'));
   await writeFile(cut, (await readFile(file)).subarray(0, -20));
@@ -120,9 +137,9 @@ test('a restored backup and a moved database match the original row for row, and
     const readings = [{ measuredAt: minutesAgo(1), grossKg: 52, batteryPct: 5 }];
     await httpClient(copy.url, scale.deviceKey).post('/ingest', { imei: scale.imei, readings });
     const alerts = (await httpClient(copy.url, user.token).get(`${scale.path}/alerts`)).body;
-    expect(alerts.map(({ type }: any) => type)).toEqual(
-      expect.arrayContaining(['low_battery', 'sudden_loss']),
-    );
+    // Newest first, which holds only if the numbering of alerts went on from where it was.
+    const types = alerts.map(({ type }: any) => type).filter((type: string) => /battery|sudden/.test(type));
+    expect(types).toEqual(['low_battery', 'sudden_loss']);
   }
 }, 300_000);
 
