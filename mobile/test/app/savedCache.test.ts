@@ -46,6 +46,7 @@ test('an answer survives a refresh that failed', async () => {
     await queryClient.prefetchQuery({
       queryKey: ['scales'],
       queryFn: () => Promise.reject(new Error('down')),
+      retry: false,
     });
   });
 

@@ -52,8 +52,8 @@ beforeEach(() => {
   placeNearby(device);
 });
 
+// The testing library has unmounted the screen by now, which must release the radio.
 afterEach(async () => {
-  screen.unmount();
   await pass(1000);
   expect(air.connection).toBeNull();
 });
