@@ -17,7 +17,7 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps): React
   // Android and browsers would otherwise paint the thumb in their own accent colour.
   const thumb = Platform.select({
     android: { thumbColor: value ? colors.hive : colors.muted },
-    web: { thumbColor: colors.page, activeThumbColor: colors.hive, style: { height: 28 } },
+    web: { thumbColor: colors.muted, activeThumbColor: colors.hive, style: { height: 28 } },
   });
 
   return (

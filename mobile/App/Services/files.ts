@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import Share from 'react-native-share';
 
@@ -49,7 +50,9 @@ function download(route: string, path: string): Promise<number> {
 
 /** Opens the share sheet for a `file:` or `data:` address. Closing the sheet is no failure. */
 export async function shareFile(uri: string, { name, type }: FileKind): Promise<void> {
-  await Share.open({ url: uri, filename: name, type, failOnCancel: false, useInternalStorage: true });
+  // Android adds the extension itself.
+  const filename = Platform.OS === 'android' ? name.replace(/\.\w+$/, '') : name;
+  await Share.open({ url: uri, filename, type, failOnCancel: false, useInternalStorage: true });
 }
 
 /** Fetches a route of our API as a file and, only once it is whole, shares it. */

@@ -100,8 +100,12 @@ export function SharingScreen({ scale }: ScaleProps): ReactElement {
 
   return (
     <Page onRefresh={shares.refetch} updatedAt={shares.dataUpdatedAt}>
-      <Text>{t('sharing.intro', { name: scale.name })}</Text>
-      {scale.role === 'owner' && <NewCode scaleId={scale.id} />}
+      {scale.role === 'owner' && (
+        <>
+          <Text>{t('sharing.intro', { name: scale.name })}</Text>
+          <NewCode scaleId={scale.id} />
+        </>
+      )}
       <QueryState query={shares}>{(lists) => <ShareLists scaleId={scale.id} {...lists} />}</QueryState>
     </Page>
   );

@@ -34,6 +34,7 @@ export function WeatherScreen({ scale }: ScaleProps): ReactElement {
   const days = query.data?.days.filter(({ day }) => day >= scale.today);
   const forecast = query.data && days?.length ? { ...query.data, days } : undefined;
   const hasNoProvider = query.error instanceof ApiError && query.error.code === 'no_weather_provider';
+  const isOutOfDays = !forecast && query.isSuccess && query.fetchStatus === 'idle';
 
   const showForecast = ({ days, credit, madeUp }: Forecast): ReactNode => (
     <View>
@@ -52,8 +53,12 @@ export function WeatherScreen({ scale }: ScaleProps): ReactElement {
 
   return (
     <Page onRefresh={refresh} updatedAt={query.dataUpdatedAt}>
-      {hasNoProvider ? (
-        <EmptyState icon="weather-cloudy-alert" title={t('weather.none')} hint={t('weather.noProvider')} />
+      {hasNoProvider || isOutOfDays ? (
+        <EmptyState
+          icon="weather-cloudy-alert"
+          title={t('weather.none')}
+          hint={t(hasNoProvider ? 'weather.noProvider' : 'errors.weather_unavailable')}
+        />
       ) : (
         <QueryState query={{ ...query, data: forecast }}>{showForecast}</QueryState>
       )}
