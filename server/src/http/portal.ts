@@ -18,7 +18,7 @@ function contentSecurityPolicy({ mapboxToken }: Settings): Record<string, string
     'connect-src': self,
     'worker-src': self,
     'manifest-src': self,
-    'base-uri': ["'none'"],
+    'base-uri': ["'self'"],
     'form-action': ["'none'"],
     'frame-ancestors': ["'none'"],
   };
