@@ -8,9 +8,11 @@ import { fonts } from 'App/Theme';
 
 const FONT_FILES = { [fonts.regular]: regular, [fonts.bold]: bold, MaterialDesignIcons: icons };
 
-for (const [family, url] of Object.entries(FONT_FILES)) {
-  document.fonts.add(new FontFace(family, `url(${url})`));
-}
+// A style sheet rather than the FontFace API, whose fonts do not reach the copy of the page that Share image draws.
+const fontFaces = Object.entries(FONT_FILES).map(
+  ([family, url]) => `@font-face { font-family: ${family}; src: url(${url}); }`,
+);
+document.head.append(Object.assign(document.createElement('style'), { textContent: fontFaces.join('') }));
 
 // A page that came from the service worker's store is out of date once a newer worker takes over.
 if (navigator.serviceWorker?.controller) {

@@ -3,8 +3,8 @@ import { initReactI18next } from 'react-i18next';
 
 import { type Language, LANGUAGES } from '@beehive/core/languages';
 
-import en from './en.json';
 import { languageDetector } from './platform';
+import { TEXTS } from './texts';
 
 export const i18n = createInstance();
 
@@ -12,7 +12,7 @@ void i18n
   .use(languageDetector)
   .use(initReactI18next)
   .init({
-    resources: { en: { translation: en } },
+    resources: Object.fromEntries(LANGUAGES.map((language) => [language, { translation: TEXTS[language] }])),
     supportedLngs: LANGUAGES,
     fallbackLng: 'en',
     initAsync: false,
