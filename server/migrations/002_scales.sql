@@ -54,7 +54,8 @@ create table device_keys (
   key_hash text not null,
   from_maker boolean not null,
   last_owner_id uuid,
-  last_owner_reading_at timestamptz
+  -- When the scale last changed hands. Its memory from before then is the earlier owner's.
+  readings_after timestamptz
 );
 
 -- Policies use `scale_id in (select id from visible_scales)`, which PostgreSQL hashes once per query.
@@ -122,8 +123,9 @@ create function open_scale() returns trigger language plpgsql security definer s
 begin
   insert into access (user_id, scale_id, role, granted_at) values (new.owner_id, new.id, 'owner', new.created_at);
   insert into scale_status (scale_id) values (new.id);
-  update scales set readings_after = k.last_owner_reading_at
-  from device_keys k where scales.id = new.id and k.imei = new.imei and k.last_owner_id <> new.owner_id;
+  update device_keys set readings_after = new.created_at where imei = new.imei and last_owner_id <> new.owner_id;
+  update scales set readings_after = k.readings_after
+  from device_keys k where scales.id = new.id and k.imei = new.imei and k.readings_after is not null;
   return null;
 end $$;
 create trigger open_scale after insert on scales for each row execute function open_scale();
@@ -132,8 +134,7 @@ create function release_device_key() returns trigger language plpgsql
 security definer set search_path from current as $$
 begin
   delete from device_keys where imei = old.imei and not from_maker;
-  update device_keys set last_owner_id = old.owner_id, last_owner_reading_at = s.latest_at
-  from scale_status s where imei = old.imei and s.scale_id = old.id and s.latest_at is not null;
+  update device_keys set last_owner_id = old.owner_id where imei = old.imei;
   return old;
 end $$;
 create trigger release_key before delete on scales for each row execute function release_device_key();

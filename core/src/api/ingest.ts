@@ -27,7 +27,11 @@ export const firmwareProgressSchema = z.object({
   id: z.uuid(),
   state: z.enum(['downloading', 'installing', 'done', 'failed']),
   progressPct: z.number().min(0).max(100).optional(),
-  error: z.string().max(200).optional(),
+  // Cut rather than refused, or a wordy failure would go unheard.
+  error: z
+    .string()
+    .overwrite((words) => [...words.slice(0, 400)].slice(0, 200).join(''))
+    .optional(),
 });
 
 export const backfillSchema = z.object({ readings: readingsSchema });

@@ -6,10 +6,7 @@ const ESCAPES = /\\\\|\\ud[89ab]..\\ud[c-f]..|\\u(0000|d[89a-f]..)/gi;
 /** JSON can spell two things that PostgreSQL cannot store: NUL, and half of a surrogate pair. */
 function toStorable(json: string): string {
   if (!json.includes('\\u')) return json;
-  return json.replace(ESCAPES, (escape, unstorable?: string) => {
-    if (!unstorable) return escape;
-    return unstorable === '0000' ? ' ' : '\ufffd';
-  });
+  return json.replace(ESCAPES, (escape, unstorable?: string) => (unstorable ? '\ufffd' : escape));
 }
 
 /** Modems and curl label JSON in many ways, and clients send an empty body with actions that need none. */

@@ -192,10 +192,12 @@ describe('refusals', () => {
     const seller = await watchHive(server, { imei });
     const memory = seller.past([50, 51]);
     await report(memory);
+    server.clock.advance(MINUTE_MS);
+    const [neverSent] = seller.past([52]);
     await seller.user.delete(seller.scale.path);
     const buyer = await watchHive(server, { imei });
     server.clock.advance(MINUTE_MS);
-    const { body } = await report([memory[0], 'garbled', ...buyer.past([20]), memory[1]]);
+    const { body } = await report([memory[0], 'garbled', ...buyer.past([20]), neverSent]);
     const anotherOwner = expect.stringContaining('another owner');
     expect(body).toMatchObject({
       stored: 1,
@@ -203,6 +205,13 @@ describe('refusals', () => {
       rejected: [{ index: 0, reason: anotherOwner }, { index: 1 }, { index: 3, reason: anotherOwner }],
     });
     expect(await gramsOf(buyer.scale)).toEqual([20_000]);
+
+    await buyer.user.delete(buyer.scale.path);
+    await buyer.user.addScale({ imei });
+    expect((await report([neverSent, ...buyer.past([20])])).body).toMatchObject({
+      stored: 1,
+      rejected: [{ index: 0 }],
+    });
   });
 });
 
