@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database, Db } from './database';
+import { inTransaction } from './transaction';
 
 /** Runs `work` in a transaction under the users' role, where row-level security shows and allows only theirs. */
 export function asUser<Result>(
@@ -8,7 +9,7 @@ export function asUser<Result>(
   userId: string,
   work: (db: Db) => Promise<Result>,
 ): Promise<Result> {
-  return database.db.transaction().execute(async (db) => {
+  return inTransaction(database.db, async (db) => {
     await sql`select set_config('role', 'beehive_user', true), set_config('beehive.user_id', ${userId}, true)`.execute(
       db,
     );

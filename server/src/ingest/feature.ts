@@ -7,6 +7,7 @@ import { checkReadings } from '@beehive/core/reading';
 import { isoTime } from '../clock';
 import { asOwner } from '../database/asUser';
 import { mayBeOneRowsFault } from '../database/rowFault';
+import { inTransaction } from '../database/transaction';
 import type { Feature } from '../feature';
 import { bearerToken } from '../http/callers';
 import { ApiError } from '../http/errors';
@@ -28,7 +29,7 @@ export const ingest: Feature = (app, { database, clock, settings }) => {
     sizeOf: ({ checked }) => checked.accepted.length + 10,
     keyOf: ({ imei }) => imei,
     commit: (uploads) =>
-      database.db.transaction().execute((db) => ingestGroup(db, uploads, clock.now(), !settings.standIn)),
+      inTransaction(database.db, (db) => ingestGroup(db, uploads, clock.now(), !settings.standIn)),
     mayBeOneItemsFault: mayBeOneRowsFault,
   });
 

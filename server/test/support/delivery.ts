@@ -71,10 +71,9 @@ export async function startSmtpServer() {
       const code = await state.judge(address);
       done(code ? refusal(code) : undefined);
     },
-    async onData(stream, _session, done) {
-      state.mails.push(await simpleParser(stream));
-      done();
-    },
+    // A sender that is killed leaves half a message, which is no mail.
+    onData: (stream, _session, done) =>
+      simpleParser(stream).then((mail) => (state.mails.push(mail), done()), done),
   });
   smtp.on('error', () => {});
   await once(smtp.listen(0, '127.0.0.1'), 'listening');

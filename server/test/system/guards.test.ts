@@ -105,9 +105,11 @@ describe.each(['direct', 'behind a proxy'])('with a 192 MB heap, %s', (way) => {
       return new Set((await Promise.all(replies)).map(({ status }) => status));
     };
     for (const body of [swollen, deep]) {
-      expect(await sixAtOnce('/ingest', body, 'a-wrong-key')).toEqual(new Set([401]));
-      expect(await sixAtOnce(`${path}/backfill`, body, user.token)).toEqual(new Set([200]));
+      expect(await sixAtOnce('/ingest', body, 'a-wrong-key')).toEqual(new Set([400]));
+      expect(await sixAtOnce(`${path}/backfill`, body, user.token)).toEqual(new Set([400]));
     }
+    const flat = `{"imei":"${imei}","readings":[{"lat":[${'0,'.repeat(MAX_BODY_BYTES / 2 - 99)}0]}]}`;
+    expect(await sixAtOnce('/ingest', flat, 'a-wrong-key')).toEqual(new Set([401]));
   });
 
   test('an account holds 500 scales, even when they are added at once', async () => {
