@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useContext, useState } from 'react';
 import {
   FlatList,
   type FlatListProps,
+  Platform,
   RefreshControl,
   type RefreshControlProps,
   ScrollView,
@@ -105,6 +106,8 @@ export function Page({ children, onRefresh, form, scrollEnabled, ...frame }: Pag
     refreshControl: usePullToRefresh(onRefresh),
     scrollEnabled,
     children,
+    // Lets a browser's keyboard scroll a page that holds no control.
+    ...Platform.select({ web: { tabIndex: 0 as const } }),
   } as const;
 
   return (

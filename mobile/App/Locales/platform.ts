@@ -1,4 +1,5 @@
-// Hermes has no Intl.PluralRules, and without it i18next silently knows only one and other.
+// Hermes has no Intl.PluralRules, and without it i18next silently knows only one and other. Its polyfill needs Locale.
+import '@formatjs/intl-locale/polyfill-force';
 import '@formatjs/intl-pluralrules/polyfill-force';
 import '@formatjs/intl-pluralrules/locale-data/de';
 import '@formatjs/intl-pluralrules/locale-data/el';

@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar } from 'react-native';
+import { Platform, StatusBar } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useTheme } from 'styled-components/native';
 
@@ -28,7 +28,7 @@ import { linking, navigationRef, type Routes } from './routes';
 import { withScale } from './withScale';
 
 // Phones have this on already. In a browser it takes the tabs that are not shown out of the keyboard's way.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator<Routes>();
 const ScaleRoute = withScale(ScaleTabs);

@@ -24,8 +24,14 @@ function keychain() {
 
 function files() {
   const contents = new Map();
+  const subscribe = (event: string) => (listener) => DeviceEventEmitter.addListener(event, listener);
   return {
-    ...emitter(),
+    onFetchProgress: subscribe('fetchProgress'),
+    onFetchError: subscribe('fetchError'),
+    onFetchComplete: subscribe('fetchComplete'),
+    fetch: jest.fn((requestId) =>
+      DeviceEventEmitter.emit('fetchComplete', { requestId, status: 200, headers: {} }),
+    ),
     getConstants: () => ({ CacheDir: '/cache', DocumentDir: '/documents' }),
     writeFile: jest.fn(async (path, text) => void contents.set(path, text)),
     readFile: async (path) => contents.get(path),
@@ -54,7 +60,11 @@ Object.assign(NativeModules, {
   },
   RNKeychainManager: keychain(),
   FileAccess: files(),
-  RNShare: { getConstants: () => ({}), open: resolving({ success: true, message: '' }) },
+  RNShare: {
+    getConstants: () => ({}),
+    isBase64File: async (url) => url.startsWith('data:'),
+    open: resolving({ success: true, message: '' }),
+  },
   RNViewShot: { captureRef: resolving('file:///cache/capture.png'), releaseCapture: jest.fn() },
   RNBackgroundFetch: {
     ...emitter(),
