@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { MINUTE_MS } from '@beehive/core/time';
+import { DAY_MS, MINUTE_MS } from '@beehive/core/time';
 import { shareWith } from '@beehive/server/testing/sharing';
 import { httpClient } from '@beehive/server/testing/testServer';
 
@@ -125,4 +125,17 @@ test('offline, the switches are locked and a test alert is shown on the device a
 
   expect(await banner(page).innerText()).toContain('Test alert');
   expect(await page.getByRole('switch', { name: 'News and tips' }).isDisabled()).toBe(true);
+});
+
+test('Now dates a loss that was uploaded late by when it happened', async () => {
+  const user = await server.signIn();
+  const scale = await user.addScale();
+  const at = (minutes: number) =>
+    new Date(server.clock.now() - 3 * DAY_MS - minutes * MINUTE_MS).toISOString();
+  await scale.report([
+    { measuredAt: at(10), grossKg: 45 },
+    { measuredAt: at(5), grossKg: 40 },
+  ]);
+  const page = await openListening(server, { user, path: `${scale.path}/now` });
+  expect(await (await see(page, 'Sudden weight loss · 3 days ago')).isVisible()).toBe(true);
 });

@@ -23,7 +23,7 @@ export function AlertsRow({ scale }: ScaleProps): ReactElement {
     named &&
     t('alerts.summary', {
       title: textsFor(currentLanguage()).title[named.type],
-      ago: format.ago(named.createdAt, now),
+      ago: format.ago(named.payload.measuredAt, now),
     });
 
   return (
