@@ -21,7 +21,7 @@ console.log(`
 Open ${demo.url}/app/
 Sign in as ${SIGN_IN.email} with the code ${SIGN_IN.code}
 
-  ${SCALE_NAMES.main} is in a nectar flow. Its Settings offer a firmware update.
+  ${SCALE_NAMES.main} is the main scale. Its Settings offer a firmware update.
   ${SCALE_NAMES.swarming} was inspected three days ago, and swarms in about a minute.
   ${SCALE_NAMES.withGap} has a gap in its chart. Fill it with Bluetooth, History 30 d.
   ${SCALE_NAMES.silent} has lost its coverage. Bluetooth still reads it.
