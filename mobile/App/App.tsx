@@ -7,7 +7,7 @@ import { ThemeProvider } from 'styled-components/native';
 
 import { InputProvider } from 'App/Components/InputProvider';
 import { i18n } from 'App/Locales';
-import { AppNavigator } from 'App/Navigation/AppNavigator';
+import { ScreenStacks } from 'App/Navigation/ScreenStacks';
 import { AccountCacheProvider } from 'App/Queries/AccountCacheProvider';
 import { darkTheme, lightTheme } from 'App/Theme';
 
@@ -21,7 +21,7 @@ export function App(): ReactElement {
           <InputProvider>
             <MenuProvider backHandler>
               <AccountCacheProvider>
-                <AppNavigator />
+                <ScreenStacks />
               </AccountCacheProvider>
             </MenuProvider>
           </InputProvider>

@@ -74,9 +74,10 @@ end $$;
 -- It gives one row. As a set it is inlined, so a list of many scales checks row-level security once.
 create function open_alerts(t scale_status, now timestamptz) returns setof json language sql stable as $$
   select coalesce(json_agg(
-    json_build_object('id', id, 'type', type, 'createdAt', iso_time(created_at)) order by position desc), '[]')
+    json_build_object('id', id, 'type', type, 'createdAt', iso_time(created_at), 'measuredAt', measured_at)
+    order by position desc), '[]')
   from (
-    select distinct on (type) id, type, created_at, position from alerts
+    select distinct on (type) id, type, created_at, position, payload ->> 'measuredAt' as measured_at from alerts
     where scale_id = t.scale_id and event_id is not null and resolved_at is null and case
       when type in ('sudden_loss', 'gradual_loss', 'weak_signal')
         then payload ->> 'measuredAt' > iso_time(now - interval '24 hours')

@@ -79,7 +79,14 @@ export const scaleSchema = z.object({
   /** How many days `todayYieldKg` covers: more than one after a gap. */
   todayYieldDays: z.number().nullable(),
   /** Alerts whose cause still holds, newest first. */
-  openAlerts: z.array(z.object({ id: z.uuid(), type: z.enum(ALERT_TYPES), createdAt: instantSchema })),
+  openAlerts: z.array(
+    z.object({
+      id: z.uuid(),
+      type: z.enum(ALERT_TYPES),
+      createdAt: instantSchema,
+      measuredAt: instantSchema,
+    }),
+  ),
 });
 
 /** The key is shown only here. It is null where the scale's maker registered one. */

@@ -7,7 +7,7 @@ import { styled } from 'styled-components/native';
 
 import { color, sizes, space } from 'App/Theme';
 
-import { Button } from './Button';
+import { ActionButton } from './ActionButton';
 import { BesideKeyboard } from './Keyboard';
 import { Stack } from './Layout';
 import { ErrorNote } from './States';
@@ -91,14 +91,14 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
           {props.children}
           <ErrorNote error={props.error} />
           <Stack>
-            <Button
+            <ActionButton
               label={props.confirmLabel}
               kind={props.danger ? 'danger' : 'primary'}
               busy={props.busy}
               disabled={props.confirmDisabled}
               onPress={props.onConfirm}
             />
-            <Button
+            <ActionButton
               label={props.cancelLabel ?? t('common.cancel')}
               kind="secondary"
               onPress={props.onCancel}

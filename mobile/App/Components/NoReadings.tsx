@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from 'App/Hooks/useFormat';
 
-import { Button } from './Button';
+import { ActionButton } from './ActionButton';
 import type { IconName } from './Icon';
 import { EmptyState } from './States';
 
@@ -31,7 +31,7 @@ export function NoReadingsInRange({ icon, latestDay, onShowLatest }: NoReadingsI
       title={t('history.emptyRange')}
       hint={t('history.latestReading', { day: format.day(latestDay, 'date') })}
     >
-      <Button label={t('history.showLatest')} kind="secondary" onPress={onShowLatest} />
+      <ActionButton label={t('history.showLatest')} kind="secondary" onPress={onShowLatest} />
     </EmptyState>
   );
 }

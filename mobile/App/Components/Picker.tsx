@@ -5,7 +5,7 @@ import { styled } from 'styled-components/native';
 
 import { color, sizes, space } from 'App/Theme';
 
-import { Button } from './Button';
+import { ActionButton } from './ActionButton';
 import { Dialog } from './Dialog';
 import { Icon } from './Icon';
 import type { Choice } from './Segmented';
@@ -101,7 +101,7 @@ export function Picker<Value>({
       </Box>
       <Dialog visible={isOpen} title={list.label} onClose={close}>
         <ChoiceList {...list} onChange={choose} />
-        <Button label={t('common.cancel')} kind="secondary" onPress={close} />
+        <ActionButton label={t('common.cancel')} kind="secondary" onPress={close} />
       </Dialog>
     </Labelled>
   );

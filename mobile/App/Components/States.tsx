@@ -7,7 +7,7 @@ import { styled, useTheme } from 'styled-components/native';
 import { errorText } from 'App/Locales/errorText';
 import { space } from 'App/Theme';
 
-import { Button } from './Button';
+import { ActionButton } from './ActionButton';
 import { Icon, type IconName } from './Icon';
 import { Notice } from './Notice';
 import { Text } from './Text';
@@ -67,7 +67,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
 
   return (
     <EmptyState icon="alert-circle-outline" title={t('common.notLoaded')} hint={errorText(error)}>
-      <Button label={t('common.retry')} kind="secondary" onPress={onRetry} />
+      <ActionButton label={t('common.retry')} kind="secondary" onPress={onRetry} />
     </EmptyState>
   );
 }

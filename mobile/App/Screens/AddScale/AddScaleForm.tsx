@@ -7,7 +7,7 @@ import { getTimeZone } from 'react-native-localize';
 import { imeiSchema } from '@beehive/core/api/fields';
 import { MAX_NAME_LENGTH, scaleSettingsSchema, type ScaleWithKey } from '@beehive/core/api/scale';
 import { compactImei, hasImeiShape } from '@beehive/core/imei';
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { FormField, TRANSLATED } from 'App/Components/FormField';
 import { Page } from 'App/Components/Page';
 import { ErrorNote } from 'App/Components/States';
@@ -71,7 +71,12 @@ export function AddScaleForm({ onAdded }: { onAdded: (scale: ScaleWithKey) => vo
   const footer = (
     <>
       {!refusedField(addScale.error) && <ErrorNote error={addScale.error} />}
-      <Button label={t('titles.addScale')} disabled={!isOnline} busy={addScale.isPending} onPress={add} />
+      <ActionButton
+        label={t('titles.addScale')}
+        disabled={!isOnline}
+        busy={addScale.isPending}
+        onPress={add}
+      />
     </>
   );
 

@@ -5,7 +5,7 @@ import { Camera, type CameraDevice, useCameraDevice, useCameraPermission } from 
 import { styled } from 'styled-components/native';
 
 import { imeiInLabel } from '@beehive/core/qrLabel';
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { Stack } from 'App/Components/Layout';
 import { Notice } from 'App/Components/Notice';
 import { Text } from 'App/Components/Text';
@@ -82,7 +82,7 @@ export function QrScanner({ onImei }: QrScannerProps): ReactElement {
     return (
       <Stack>
         <Viewfinder device={device} onImei={finish} onFailure={fail} />
-        <Button label={t('qr.stop')} kind="secondary" onPress={() => setState('idle')} />
+        <ActionButton label={t('qr.stop')} kind="secondary" onPress={() => setState('idle')} />
       </Stack>
     );
   }
@@ -91,7 +91,7 @@ export function QrScanner({ onImei }: QrScannerProps): ReactElement {
 
   return (
     <Stack>
-      <Button
+      <ActionButton
         label={t('qr.scan')}
         kind="secondary"
         icon="qrcode-scan"
@@ -103,7 +103,7 @@ export function QrScanner({ onImei }: QrScannerProps): ReactElement {
         </Notice>
       )}
       {isDenied && (
-        <Button label={t('qr.openSettings')} kind="plain" onPress={() => void Linking.openSettings()} />
+        <ActionButton label={t('qr.openSettings')} kind="plain" onPress={() => void Linking.openSettings()} />
       )}
     </Stack>
   );

@@ -18,12 +18,13 @@ export function AlertsRow({ scale }: ScaleProps): ReactElement {
   const now = useNow();
   const alerts = useAlerts(scale.id, 1).data;
   const urgent = scale.openAlerts.find(({ type }) => isUrgent(type));
-  const named = urgent ?? alerts?.[0];
+  const newest = alerts?.[0];
+  const named = urgent ?? (newest && { type: newest.type, measuredAt: newest.payload.measuredAt });
   const summary =
     named &&
     t('alerts.summary', {
       title: textsFor(currentLanguage()).title[named.type],
-      ago: format.ago(named.payload.measuredAt, now),
+      ago: format.ago(named.measuredAt, now),
     });
 
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
 import { isUrgent } from '@beehive/core/api/prefs';
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { Stack } from 'App/Components/Layout';
 import { ListPage } from 'App/Components/Page';
 import { SectionLabel } from 'App/Components/Panel';
@@ -59,7 +59,7 @@ export function AlertsScreen({ navigation, route }: ScreenProps<'Alerts'>): Reac
     <QueryState query={query}>
       {() => (
         <EmptyState icon="bell-check-outline" title={t('alerts.empty')} hint={t('alerts.emptyHint')}>
-          <Button
+          <ActionButton
             label={t('alerts.choose')}
             kind="secondary"
             onPress={() => navigation.navigate('Notifications')}
@@ -71,7 +71,7 @@ export function AlertsScreen({ navigation, route }: ScreenProps<'Alerts'>): Reac
 
   const older = (
     <Foot>
-      <Button
+      <ActionButton
         label={t('alerts.older')}
         kind="secondary"
         busy={query.isFetchingNextPage}

@@ -6,7 +6,7 @@ import type { Alert } from '@beehive/core/api/alert';
 import type { Scale } from '@beehive/core/api/scale';
 import { wordAlert } from '@beehive/core/messages/wordAlert';
 import { WORK_PAUSE_HOURS } from '@beehive/core/thresholds';
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { Icon } from 'App/Components/Icon';
 import { Fill, Inline } from 'App/Components/Layout';
 import { Panel } from 'App/Components/Panel';
@@ -69,7 +69,7 @@ export function OpenAlertCard({ alert, scale, now }: OpenAlertCardProps): ReactE
         <Text variant="small">{t('workPause.until', { time: pausedUntil })}</Text>
       )}
       {isLoss(alert) && !pausedUntil && scale.role === 'owner' && (
-        <Button
+        <ActionButton
           label={t('workPause.thatsMe', { hours: WORK_PAUSE_HOURS })}
           busy={pause.isPending}
           disabled={!isOnline}

@@ -3,7 +3,7 @@ import { type ReactElement, useCallback, useEffect, useState, useSyncExternalSto
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { Dialog } from 'App/Components/Dialog';
 import { Text } from 'App/Components/Text';
 import { refreshAlerts } from 'App/Queries/alerts';
@@ -88,7 +88,7 @@ export function PushListener(): ReactElement {
           <ScrollView>
             <Text selectable>{news.body}</Text>
           </ScrollView>
-          <Button label={t('common.close')} kind="secondary" onPress={() => setIsReading(false)} />
+          <ActionButton label={t('common.close')} kind="secondary" onPress={() => setIsReading(false)} />
         </Dialog>
       )}
     </>

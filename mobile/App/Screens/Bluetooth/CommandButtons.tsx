@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import type { Command } from 'App/Services/Bluetooth/ScaleSession';
 import { space } from 'App/Theme';
 
@@ -30,7 +30,7 @@ export function CommandButtons({ disabled, asking, onAsk, onHistory }: CommandBu
     <Grid>
       {(['measure', 'history', 'version', 'settings'] as const).map((command) => (
         <Cell key={command}>
-          <Button
+          <ActionButton
             label={t(`bluetooth.commands.${command}`)}
             disabled={disabled}
             busy={command === asking}

@@ -4,7 +4,7 @@ import { ActivityIndicator, AppState } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import type { Failure } from '@beehive/core/bluetooth/failure';
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { Icon } from 'App/Components/Icon';
 import { Inline, Stack } from 'App/Components/Layout';
 import { Text } from 'App/Components/Text';
@@ -39,9 +39,9 @@ function Obstacle({ failure, onConnect }: ObstacleProps): ReactElement {
   return (
     <>
       <Problem>{t(`bluetooth.failures.${failure}`)}</Problem>
-      {openSettings && <Button label={t('bluetooth.connection.openSettings')} onPress={goToSettings} />}
+      {openSettings && <ActionButton label={t('bluetooth.connection.openSettings')} onPress={goToSettings} />}
       {failure !== 'unsupported' && (
-        <Button
+        <ActionButton
           label={t('bluetooth.connection.connect')}
           kind={openSettings ? 'secondary' : 'primary'}
           onPress={onConnect}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { Stack } from 'App/Components/Layout';
 import { Notice } from 'App/Components/Notice';
 import { Panel } from 'App/Components/Panel';
@@ -30,7 +30,8 @@ function Ending({
 }: HistoryPanelProps): ReactElement {
   const { t } = useTranslation();
 
-  if (status === 'running') return <Button label={t('common.cancel')} kind="secondary" onPress={onCancel} />;
+  if (status === 'running')
+    return <ActionButton label={t('common.cancel')} kind="secondary" onPress={onCancel} />;
   if (status === 'whole') {
     return (
       <Notice icon="check-circle-outline" tone="text">
@@ -46,7 +47,7 @@ function Ending({
         {t('bluetooth.history.incomplete')}
       </Notice>
       {isConnected && (
-        <Button label={t(isFault ? 'common.retry' : 'bluetooth.history.resume')} onPress={onResume} />
+        <ActionButton label={t(isFault ? 'common.retry' : 'bluetooth.history.resume')} onPress={onResume} />
       )}
     </>
   );
@@ -78,7 +79,7 @@ export function HistoryPanel(props: HistoryPanelProps): ReactElement {
         {isUnsaved && (
           <>
             <Problem>{t('bluetooth.history.unsaved')}</Problem>
-            <Button label={t('common.retry')} kind="secondary" onPress={props.onSaveAgain} />
+            <ActionButton label={t('common.retry')} kind="secondary" onPress={props.onSaveAgain} />
           </>
         )}
         {props.children}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { Panel } from 'App/Components/Panel';
 import { useScale } from 'App/Queries/scales';
 import { type ScaleUploads, useUploadQueue, useUploads } from 'App/Queries/uploads';
@@ -18,7 +18,11 @@ function ScaleUploadPanel({ uploads }: { uploads: ScaleUploads }): ReactElement 
     <Panel label={t('bluetooth.upload.titleFor', { name })}>
       <UploadStatus uploads={uploads} />
       {isFinished && (
-        <Button label={t('common.done')} kind="secondary" onPress={() => queue.dismiss(uploads.scaleId)} />
+        <ActionButton
+          label={t('common.done')}
+          kind="secondary"
+          onPress={() => queue.dismiss(uploads.scaleId)}
+        />
       )}
     </Panel>
   );

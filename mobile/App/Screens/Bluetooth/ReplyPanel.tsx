@@ -6,7 +6,7 @@ import type { ScaleVersion } from '@beehive/core/bluetooth/client';
 import { toGrams, toKg } from '@beehive/core/decimal';
 import type { Reading } from '@beehive/core/reading';
 import { HOUR_MS } from '@beehive/core/time';
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { HiveWeight } from 'App/Components/Figures';
 import { Notice } from 'App/Components/Notice';
 import { Panel, ValueRow } from 'App/Components/Panel';
@@ -116,7 +116,7 @@ export function ReplyPanel({ scale, reply, onRetry }: ReplyPanelProps): ReactEle
       return (
         <Panel danger label={t(`bluetooth.commands.${reply.command}`)}>
           <Problem>{t(`bluetooth.failures.${reply.failure}`)}</Problem>
-          <Button
+          <ActionButton
             label={t('common.retry')}
             kind="secondary"
             disabled={!onRetry}

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { ConfirmDialog } from 'App/Components/Dialog';
 import { Stack } from 'App/Components/Layout';
 import { Notice } from 'App/Components/Notice';
@@ -38,7 +38,7 @@ function Waiting({ uploads: { waiting, receipt, activity } }: UploadStatusProps)
         <Notice icon="cloud-alert-outline" tone="text">
           {t('bluetooth.upload.backingOff', counted(waiting))}
         </Notice>
-        <Button label={t('common.retry')} kind="secondary" onPress={() => void queue.send()} />
+        <ActionButton label={t('common.retry')} kind="secondary" onPress={() => void queue.send()} />
       </>
     );
   }
@@ -65,13 +65,17 @@ function Refused({ uploads: { scaleId, refused } }: UploadStatusProps): ReactEle
   return (
     <>
       <Problem>{t('bluetooth.upload.refused', counted(refused))}</Problem>
-      <Button
+      <ActionButton
         label={t('common.retry')}
         kind="secondary"
         disabled={!isOnline}
         onPress={() => void queue.retryRefused()}
       />
-      <Button label={t('bluetooth.upload.discard')} kind="danger" onPress={() => setIsConfirming(true)} />
+      <ActionButton
+        label={t('bluetooth.upload.discard')}
+        kind="danger"
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmDialog
         visible={isConfirming}
         title={t('bluetooth.upload.discardTitle')}

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { DayField } from 'App/Components/DayField';
 import { Dialog } from 'App/Components/Dialog';
 import { Stack } from 'App/Components/Layout';
@@ -73,8 +73,8 @@ export function DateRangeRow({ title, days, today, onChange }: DateRangeRowProps
               </Text>
             ) : null}
             <Stack>
-              <Button label={t('chart.dates.show')} onPress={show} />
-              <Button label={t('common.cancel')} kind="secondary" onPress={() => setIsOpen(false)} />
+              <ActionButton label={t('chart.dates.show')} onPress={show} />
+              <ActionButton label={t('common.cancel')} kind="secondary" onPress={() => setIsOpen(false)} />
             </Stack>
           </Stack>
         </ScrollView>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type Firmware, hasBatteryForUpdate, isUnderWay } from '@beehive/core/api/firmware';
 import { FIRMWARE_MIN_BATTERY_PCT } from '@beehive/core/thresholds';
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { ConfirmDialog } from 'App/Components/Dialog';
 import { Notice } from 'App/Components/Notice';
 import { useFormat } from 'App/Hooks/useFormat';
@@ -41,7 +41,7 @@ export function UpdateButton({ scale, firmware, version }: UpdateButtonProps): R
               {t('firmware.needsBattery', { minimum: format.percent(FIRMWARE_MIN_BATTERY_PCT) })}
             </Notice>
           )}
-          <Button
+          <ActionButton
             label={isRetry ? t('common.retry') : t('firmware.update', { version })}
             disabled={!isOnline || !hasBattery}
             onPress={ask}

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { ConfirmDialog } from 'App/Components/Dialog';
 import { Stack } from 'App/Components/Layout';
 import { Notice } from 'App/Components/Notice';
@@ -35,7 +35,7 @@ export function LockPosition({ scaleId, awayBy }: LockPositionProps): ReactEleme
         </Notice>
       )}
       {/* While the scale is away, a slip of the thumb would end a theft alarm. */}
-      <Button
+      <ActionButton
         label={t('location.lock')}
         disabled={!isOnline}
         busy={lock.isPending}

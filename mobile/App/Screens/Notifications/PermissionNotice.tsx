@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { Panel } from 'App/Components/Panel';
 import { Text } from 'App/Components/Text';
 import { askForPermission, usePermission } from 'App/Queries/notifications';
@@ -18,7 +18,7 @@ export function PermissionNotice({ brief }: { brief?: boolean }): ReactElement |
       <Panel danger>
         <Text bold>{t('notifications.blocked')}</Text>
         <Text variant="small">{t('notifications.blockedHint')}</Text>
-        <Button label={t('notifications.openSettings')} onPress={() => void openSettings()} />
+        <ActionButton label={t('notifications.openSettings')} onPress={() => void openSettings()} />
       </Panel>
     );
   }
@@ -29,7 +29,7 @@ export function PermissionNotice({ brief }: { brief?: boolean }): ReactElement |
         {t(permission === 'blocked' ? 'notifications.blockedInBrowser' : 'notifications.unasked')}
       </Text>
       {permission === 'unasked' && (
-        <Button label={t('notifications.allow')} onPress={() => void askForPermission()} />
+        <ActionButton label={t('notifications.allow')} onPress={() => void askForPermission()} />
       )}
     </Panel>
   );

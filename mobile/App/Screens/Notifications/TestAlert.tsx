@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { Stack } from 'App/Components/Layout';
 import { ErrorNote } from 'App/Components/States';
 import { Text } from 'App/Components/Text';
@@ -22,7 +22,7 @@ export function TestAlert(): ReactElement {
       <Text variant="small" tone="muted">
         {t(`notifications.reach.${REACH}`)}
       </Text>
-      <Button
+      <ActionButton
         label={t(isOnline ? 'notifications.sendTest' : 'notifications.showTest')}
         kind="secondary"
         icon="bell-ring-outline"

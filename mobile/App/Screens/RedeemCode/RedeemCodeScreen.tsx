@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SHARE_CODE_LENGTH } from '@beehive/core/api/share';
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { Page } from 'App/Components/Page';
 import { Text } from 'App/Components/Text';
 import { TextField } from 'App/Components/TextField';
@@ -27,7 +27,12 @@ export function RedeemCodeScreen({ navigation }: ScreenProps<'RedeemCode'>): Rea
     <Page
       form
       footer={
-        <Button label={t('redeem.submit')} disabled={!canRedeem} busy={redeem.isPending} onPress={submit} />
+        <ActionButton
+          label={t('redeem.submit')}
+          disabled={!canRedeem}
+          busy={redeem.isPending}
+          onPress={submit}
+        />
       }
     >
       <Text>{t('redeem.intro')}</Text>

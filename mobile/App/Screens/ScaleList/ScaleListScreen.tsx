@@ -2,7 +2,7 @@ import { type ReactElement, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { Fill } from 'App/Components/Layout';
 import { ListPage } from 'App/Components/Page';
 import { freshnessOf } from 'App/Components/ScaleStatus/freshness';
@@ -63,14 +63,14 @@ export function ScaleListScreen({ navigation }: ScreenProps<'ScaleList'>): React
       footer={
         <Actions>
           <Fill>
-            <Button
+            <ActionButton
               label={t('titles.addScale')}
               disabled={!isOnline}
               onPress={() => navigation.navigate('AddScale')}
             />
           </Fill>
           <Fill>
-            <Button
+            <ActionButton
               label={t('titles.redeemCode')}
               kind="secondary"
               disabled={!isOnline}

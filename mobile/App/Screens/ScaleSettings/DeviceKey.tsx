@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { Stack } from 'App/Components/Layout';
 import { Panel } from 'App/Components/Panel';
 import { Text } from 'App/Components/Text';
@@ -32,13 +32,13 @@ export function DeviceKey({ deviceKey, onDone }: DeviceKeyProps): ReactElement {
         <Text selectable>{serverUrl}/ingest</Text>
       </Panel>
       <Stack>
-        <Button
+        <ActionButton
           label={t(copy.data ? 'deviceKey.copied' : 'deviceKey.copy')}
           kind="secondary"
           icon={copy.data ? 'check' : 'content-copy'}
           onPress={() => copy.mutate(deviceKey)}
         />
-        <Button label={t('common.done')} onPress={onDone} />
+        <ActionButton label={t('common.done')} onPress={onDone} />
       </Stack>
     </Stack>
   );

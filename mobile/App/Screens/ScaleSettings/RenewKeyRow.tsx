@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { Dialog } from 'App/Components/Dialog';
 import { Stack } from 'App/Components/Layout';
 import { Row } from 'App/Components/Row';
@@ -44,8 +44,17 @@ export function RenewKeyRow({ scale }: ScaleProps): ReactElement {
             <Stack>
               <Text>{t('deviceKey.renewMessage')}</Text>
               <ErrorNote error={renewal.error} />
-              <Button label={t('deviceKey.renewConfirm')} busy={renewal.isPending} onPress={renewal.mutate} />
-              <Button label={t('common.cancel')} kind="secondary" disabled={isCommitted} onPress={close} />
+              <ActionButton
+                label={t('deviceKey.renewConfirm')}
+                busy={renewal.isPending}
+                onPress={renewal.mutate}
+              />
+              <ActionButton
+                label={t('common.cancel')}
+                kind="secondary"
+                disabled={isCommitted}
+                onPress={close}
+              />
             </Stack>
           )}
         </ScrollView>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { Notice } from 'App/Components/Notice';
 import { Page } from 'App/Components/Page';
 import { Panel, ValueRow } from 'App/Components/Panel';
@@ -34,7 +34,7 @@ export function ScaleSettingsScreen({ scale }: ScaleProps): ReactElement {
   const footer = hasChanges ? (
     <>
       <ErrorNote error={saving.error} />
-      <Button label={t('common.save')} disabled={!isOnline} busy={saving.isPending} onPress={save} />
+      <ActionButton label={t('common.save')} disabled={!isOnline} busy={saving.isPending} onPress={save} />
     </>
   ) : (
     saving.isSuccess && (

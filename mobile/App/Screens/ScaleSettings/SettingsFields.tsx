@@ -3,7 +3,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { LOSS_CONFIRM_MINUTES, MAX_NAME_LENGTH, type Scale, SETTING_RANGES } from '@beehive/core/api/scale';
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { FormField } from 'App/Components/FormField';
 import { Stack } from 'App/Components/Layout';
 import { Segmented } from 'App/Components/Segmented';
@@ -68,7 +68,7 @@ export function SettingsFields({ scale, form, save, disabled }: SettingsFieldsPr
         {numberField('tareKg')}
         {latest && (
           <Stack $gap="xs">
-            <Button
+            <ActionButton
               label={t('settings.useCurrentWeight')}
               kind="secondary"
               disabled={disabled}

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { ConfirmDialog } from 'App/Components/Dialog';
 import { Divider, Inline, Stack } from 'App/Components/Layout';
 import { ErrorNote } from 'App/Components/States';
@@ -57,7 +57,7 @@ export function ShareRow({
           </Text>
         </Words>
         {children}
-        <Button
+        <ActionButton
           label={t('sharing.revoke')}
           kind="danger"
           disabled={!isOnline}

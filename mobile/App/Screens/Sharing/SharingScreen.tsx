@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SHARE_VALID_DAYS, type Shares, type ValidDays } from '@beehive/core/api/share';
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { IconButton } from 'App/Components/IconButton';
 import { Stack } from 'App/Components/Layout';
 import { Page } from 'App/Components/Page';
@@ -36,7 +36,7 @@ function NewCode({ scaleId }: { scaleId: string }): ReactElement {
         onChange={setValidDays}
       />
       <ErrorNote error={create.error} />
-      <Button
+      <ActionButton
         label={t('sharing.create')}
         disabled={!isOnline}
         busy={create.isPending}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { verifySchema } from '@beehive/core/api/account';
 import { SIGN_IN_CODE_MINUTES } from '@beehive/core/limits';
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { FormField } from 'App/Components/FormField';
 import { Stack } from 'App/Components/Layout';
 import { Notice } from 'App/Components/Notice';
@@ -62,9 +62,14 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
         </Notice>
       )}
       <Stack>
-        <Button label={t('signIn.verify')} busy={verifyCode.isPending} onPress={verify} />
-        <Button label={t('signIn.resend')} kind="secondary" busy={requestCode.isPending} onPress={resend} />
-        <Button label={t('signIn.otherEmail')} kind="plain" onPress={onBack} />
+        <ActionButton label={t('signIn.verify')} busy={verifyCode.isPending} onPress={verify} />
+        <ActionButton
+          label={t('signIn.resend')}
+          kind="secondary"
+          busy={requestCode.isPending}
+          onPress={resend}
+        />
+        <ActionButton label={t('signIn.otherEmail')} kind="plain" onPress={onBack} />
       </Stack>
     </>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { emailSchema } from '@beehive/core/api/account';
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { FormField } from 'App/Components/FormField';
 import { Notice } from 'App/Components/Notice';
 import { ErrorNote } from 'App/Components/States';
@@ -79,13 +79,13 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactElemen
         />
       )}
       <ErrorNote error={requestCode.error} />
-      <Button
+      <ActionButton
         label={t(requestCode.error ? 'common.retry' : 'signIn.send')}
         busy={requestCode.isPending}
         onPress={send}
       />
       {CAN_CHANGE_SERVER && !showsServer && (
-        <Button
+        <ActionButton
           label={t('signIn.changeServer', { address: serverUrl })}
           kind="plain"
           onPress={() => setShowsServer(true)}

@@ -19,7 +19,7 @@ const LOOKS = {
 
 const DISABLED: Look = { fill: 'shade', border: 'shade', ink: 'muted' };
 
-interface ButtonProps {
+interface ActionButtonProps {
   label: string;
   onPress: () => void;
   kind?: keyof typeof LOOKS;
@@ -42,14 +42,14 @@ const Frame = styled(Touchable)<{ $fill: ColorName; $border: ColorName }>`
   background-color: ${({ theme, $fill }) => theme.colors[$fill]};
 `;
 
-export function Button({
+export function ActionButton({
   label,
   onPress,
   kind = 'primary',
   icon,
   disabled,
   busy,
-}: ButtonProps): ReactElement {
+}: ActionButtonProps): ReactElement {
   const { colors } = useTheme();
   const { fill, border, ink } = disabled ? DISABLED : LOOKS[kind];
 

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Firmware } from '@beehive/core/api/firmware';
-import { Button } from 'App/Components/Button';
+import { ActionButton } from 'App/Components/ActionButton';
 import { Stack } from 'App/Components/Layout';
 import { Page } from 'App/Components/Page';
 import { Panel, SectionLabel, ValueRow } from 'App/Components/Panel';
@@ -16,7 +16,7 @@ import { useFirmware } from 'App/Queries/firmware';
 import { UpdateButton } from './UpdateButton';
 import { UpdateProgress } from './UpdateProgress';
 
-export function FirmwareScreen({ scale }: ScaleProps): ReactElement {
+export function ScaleFirmwareScreen({ scale }: ScaleProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const isOnline = useOnline();
@@ -46,7 +46,7 @@ export function FirmwareScreen({ scale }: ScaleProps): ReactElement {
         ) : (
           <>
             <Text>{t(currentVersion ? 'firmware.upToDate' : 'firmware.unknown')}</Text>
-            <Button
+            <ActionButton
               label={t('firmware.check')}
               kind="secondary"
               disabled={!isOnline}

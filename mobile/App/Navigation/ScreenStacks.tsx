@@ -13,7 +13,7 @@ import { AlertsScreen } from 'App/Screens/Alerts/AlertsScreen';
 import { PushListener } from 'App/Screens/Alerts/PushListener';
 import { BluetoothScreen } from 'App/Screens/Bluetooth/BluetoothScreen';
 import { UploadWorker } from 'App/Screens/Bluetooth/UploadWorker';
-import { FirmwareScreen } from 'App/Screens/Firmware/FirmwareScreen';
+import { ScaleFirmwareScreen } from 'App/Screens/Firmware/ScaleFirmwareScreen';
 import { NotificationsScreen } from 'App/Screens/Notifications/NotificationsScreen';
 import { ProfileScreen } from 'App/Screens/Profile/ProfileScreen';
 import { RedeemCodeScreen } from 'App/Screens/RedeemCode/RedeemCodeScreen';
@@ -34,7 +34,7 @@ const Stack = createNativeStackNavigator<Routes>();
 const ScaleRoute = withScale(ScaleTabs);
 const BluetoothRoute = withScale(BluetoothScreen);
 const SharingRoute = withScale(SharingScreen);
-const FirmwareRoute = withScale(FirmwareScreen);
+const FirmwareRoute = withScale(ScaleFirmwareScreen);
 
 function WhileSignedIn(): ReactElement {
   useLiveScales();
@@ -48,7 +48,7 @@ function WhileSignedIn(): ReactElement {
   );
 }
 
-export function AppNavigator(): ReactElement {
+export function ScreenStacks(): ReactElement {
   const { t } = useTranslation();
   const { dark, colors } = useTheme();
   const isSignedIn = useSession(({ session }) => session !== null);
