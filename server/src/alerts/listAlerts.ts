@@ -21,12 +21,11 @@ export async function listAlerts(db: Db, query: AlertQuery, onlyScaleId?: string
     from (
       select a.* from visible_scales v
       cross join lateral (
-        select id, position from alerts where ${sql.join(filters, sql` and `)} order by position desc limit ${limit}
+        select * from alerts where ${sql.join(filters, sql` and `)} order by position desc limit ${limit}
       ) a
       ${onlyScaleId ? sql`where v.id = ${onlyScaleId}` : sql``}
       order by a.position desc limit ${limit}
-    ) newest
-    join alerts a on a.id = newest.id
+    ) a
     join scales s on s.id = a.scale_id
     cross join cast(coalesce(a.payload ->> 'lastReportAt', a.payload ->> 'measuredAt') as timestamptz) as named
     order by a.position desc
