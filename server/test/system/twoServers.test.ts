@@ -29,7 +29,11 @@ test(
     const load = startLoad(fleet, first.url, second.url);
     onTestFinished(load.stop);
     await load.progress(300);
-    await query(`update scale_status set evening_due_at = now() - interval '1 day', review_at = 'epoch'`);
+    // One row at a time: an update of all would take them in no order, and could deadlock with the reports.
+    for (const { id } of fleet.scales) {
+      await query(`update scale_status set evening_due_at = now() - interval '1 day', review_at = 'epoch'
+        where scale_id = '${id}'`);
+    }
     const reports = () => query(`select scale_id from alerts where type = 'evening_report'`);
     await eventually(async () => expect((await reports()).length).toBeGreaterThanOrEqual(32));
     await first.stop('SIGKILL');
