@@ -59,7 +59,6 @@ const KNOWN_ERRORS: Record<string, ApiError> = {
   ),
   '42501': new ApiError(403, 'owner_only', "Only the scale's owner can do this"),
   P0002: scaleNotFound(),
-  '22': new ApiError(400, 'invalid_input', 'A value is outside what can be stored'),
   '23503': CLASH,
   '40': UNAVAILABLE,
   '53': UNAVAILABLE,
