@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@beehive/core/time';
 
 import type { Db } from '../database/database';
 import { mayBeOneRowsFault } from '../database/rowFault';
+import { inTransaction } from '../database/transaction';
 import type { Context } from '../feature';
 import { AlertLog } from './alertLog';
 import { makeEveningReports } from './eveningReport';
@@ -38,7 +39,7 @@ export async function startReviewer({ database, clock, log: logger }: ReviewCont
   async function review(lock: (db: Db, now: number) => Promise<WatchedScale[]>): Promise<number> {
     const now = clock.now();
     const upSince = await beat(now);
-    return database.db.transaction().execute(async (db) => {
+    return inTransaction(database.db, async (db) => {
       const scales = await lock(db, now);
       if (scales.length === 0) return 0;
       const log = new AlertLog();

@@ -5,6 +5,7 @@ import { type Channel, defaultPref, PREF_TYPES, URGENT_TYPES } from '@beehive/co
 
 import { isoTime } from '../clock';
 import type { Db } from '../database/database';
+import { inTransaction } from '../database/transaction';
 
 /** Its payload is the channel that has new rows. */
 export const OUTBOX_NOTICE = 'outbox';
@@ -55,7 +56,7 @@ export async function queueAlerts(db: Db, alertIds: readonly string[], now: numb
 
 /** Queues news for everyone who has switched it on. Any process on the database may call this. */
 export function queueNews(db: Db, news: News, now: number): Promise<{ id: string; recipients: number }> {
-  return db.transaction().execute(async (transaction) => {
+  return inTransaction(db, async (transaction) => {
     const { id } = await transaction
       .insertInto('news')
       .values({ ...news, createdAt: isoTime(now) })
