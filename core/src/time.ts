@@ -11,3 +11,8 @@ export function addDays(day: string, count: number): string {
 export function daysBetween(fromDay: string, toDay: string): number {
   return (Date.parse(toDay) - Date.parse(fromDay)) / DAY_MS;
 }
+
+/** Gaps count in whole minutes, so an hourly scale that is seconds late is still within the hour. */
+export function wholeMinutes(from: number, to: number): number {
+  return Math.floor((to - from) / MINUTE_MS);
+}

@@ -41,6 +41,10 @@ return round(date_part('epoch', instant) * 1000);
 create function from_epoch_ms(ms double precision) returns timestamptz language sql immutable
 return to_timestamp(ms / 1000);
 
+-- The offset at the time that an alert's text names.
+create function alert_offset_min(payload jsonb, zone text) returns integer language sql stable
+return utc_offset_min(coalesce(payload ->> 'lastReportAt', payload ->> 'measuredAt')::timestamptz, zone);
+
 -- The day of the latest cut-off at or before an instant.
 create function last_cutoff_day(s scales, instant timestamptz) returns date language sql immutable
 return (instant at time zone s.time_zone)::date
@@ -99,7 +103,7 @@ as $$ begin
   return (select coalesce(json_agg(locked), '[]') from (
     select s.id, s.imei, (select key_hash from device_keys k where k.imei = s.imei) as "keyHash",
       epoch_ms(s.readings_after) as "readingsAfter",
-      date_part('epoch', (now at time zone s.time_zone) - (now at time zone 'UTC'))::integer * 1000 as "utcOffsetMs",
+      utc_offset_min(now, s.time_zone) * 60000 as "utcOffsetMs",
       (s.tare_kg * 1000)::integer as "tareG", (s.target_kg * 1000)::integer as "targetG",
       (s.loss_threshold_kg * 1000)::integer as "lossThresholdG", s.loss_confirm_min as "lossConfirmMin",
       epoch_ms(s.work_pause_until) as "workPauseUntil", s.cutoff_hour as "cutoffHour",

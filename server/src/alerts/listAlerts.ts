@@ -17,7 +17,7 @@ export async function listAlerts(db: Db, query: AlertQuery, onlyScaleId?: string
   ].filter(Boolean);
   const { rows } = await sql<Alert>`
     select a.id, a.type, a.scale_id, s.name as scale_name, a.created_at, a.resolved_at, a.held_until, a.payload,
-      extract(epoch from (named at time zone s.time_zone) - (named at time zone 'UTC'))::integer / 60 as utc_offset_min
+      alert_offset_min(a.payload, s.time_zone) as utc_offset_min
     from (
       select a.* from visible_scales v
       cross join lateral (
@@ -27,7 +27,6 @@ export async function listAlerts(db: Db, query: AlertQuery, onlyScaleId?: string
       order by a.position desc limit ${limit}
     ) a
     join scales s on s.id = a.scale_id
-    cross join cast(coalesce(a.payload ->> 'lastReportAt', a.payload ->> 'measuredAt') as timestamptz) as named
     order by a.position desc
   `.execute(db);
   return rows;

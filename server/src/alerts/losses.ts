@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { toKg } from '@beehive/core/decimal';
-import { DAY_MS, MINUTE_MS } from '@beehive/core/time';
+import { DAY_MS, MINUTE_MS, wholeMinutes } from '@beehive/core/time';
 
 import { isoTime } from '../clock';
 import type { AlertLog } from './alertLog';
 import { afterExpectedReport } from './rhythm';
 import { gradualLoss, peaksAfter } from './rules/gradualLoss';
 import { suddenLoss } from './rules/suddenLoss';
-import { wholeMinutes } from './rules/wholeMinutes';
 import type { Drop, LossType, OpenLoss, WatchedScale, Weighing } from './watchedScale';
 
 const SAME_EVENT_MIN = 120;

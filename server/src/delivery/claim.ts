@@ -54,7 +54,7 @@ export async function claimMessages(
     select message.id, message.user_id, email, language, message.type, scale_id, message.created_at,
       case when alerts.id is not null then json_build_object(
         'type', alerts.type, 'payload', payload, 'scaleName', scales.name, 'isResolved', resolved_at is not null,
-        'utcOffsetMin', utc_offset_min(named_at, time_zone)
+        'utcOffsetMin', alert_offset_min(payload, time_zone)
       ) end as alert,
       case when news.id is not null then json_build_object('title', title, 'body', body) end as news,
       ${isWanted} and (alert_id is null or exists (
@@ -65,7 +65,6 @@ export async function claimMessages(
     left join news on news.id = message.news_id
     left join alerts on alerts.id = message.alert_id
     left join scales on scales.id = alerts.scale_id
-    cross join cast(coalesce(payload ->> 'lastReportAt', payload ->> 'measuredAt') as timestamptz) named_at
     order by message.created_at, payload ->> 'measuredAt', priority
   `.execute(db);
   return rows;

@@ -15,7 +15,7 @@ function withProgress(
     state,
     progressPct: progressPct === undefined ? null : Math.round(progressPct),
     failure: state === 'failed' ? 'scale_error' : null,
-    error: error?.replaceAll('\0', '') ?? null,
+    error: error ?? null,
   };
 }
 

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@beehive/core/time';
+import { wholeMinutes } from '@beehive/core/time';
 
 export type Weighing = [at: number, grams: number];
 
@@ -10,9 +10,8 @@ interface Disturbance {
   settledG: number;
 }
 
-/** In whole minutes, so that an hourly scale that is seconds late is within the hour. */
 function hoursBetween(earlier: number, later: number): number {
-  return (Math.floor((later - earlier) / MINUTE_MS) * MINUTE_MS) / HOUR_MS;
+  return wholeMinutes(earlier, later) / 60;
 }
 
 /** Steps that follow each other within an hour, as boxes come off and go back on, are one disturbance. */

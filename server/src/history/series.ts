@@ -10,7 +10,7 @@ import {
 import { WEEK_DAYS } from '@beehive/core/api/yield';
 import { toKg } from '@beehive/core/decimal';
 import { MINUTE_RESOLUTION_MAX_DAYS } from '@beehive/core/thresholds';
-import { addDays, DAY_MS, daysBetween, MINUTE_MS } from '@beehive/core/time';
+import { addDays, DAY_MS, daysBetween, MINUTE_MS, wholeMinutes } from '@beehive/core/time';
 
 import { isoTime } from '../clock';
 import type { Db } from '../database/database';
@@ -106,7 +106,7 @@ export async function readSeries(db: Db, scaleId: string, query: SeriesQuery, no
   const days =
     typeof from === 'string' && typeof to === 'string'
       ? daysBetween(from, to) + 1
-      : (Math.floor(((query.to ? span.to : now) - span.from) / MINUTE_MS) * MINUTE_MS) / DAY_MS;
+      : (wholeMinutes(span.from, query.to ? span.to : now) * MINUTE_MS) / DAY_MS;
   const res = chooseResolution(query.res ?? 'minute', days);
   const buckets = await READERS[res](db, scale, span);
   return { res, ...range, points: buckets.map((bucket) => toPoint(bucket, res, scale.tareG)) };

@@ -1,6 +1,7 @@
+import { wholeMinutes } from '@beehive/core/time';
+
 import type { Drop, Weighing } from '../watchedScale';
 import { LOSS_WITHIN_MIN } from './suddenLoss';
-import { wholeMinutes } from './wholeMinutes';
 
 function withinTheHour(peak: Weighing, now: Weighing): boolean {
   return wholeMinutes(peak.at, now.at) <= LOSS_WITHIN_MIN;

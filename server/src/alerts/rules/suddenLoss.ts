@@ -1,5 +1,6 @@
+import { wholeMinutes } from '@beehive/core/time';
+
 import type { Drop, Weighing } from '../watchedScale';
-import { wholeMinutes } from './wholeMinutes';
 
 export const LOSS_WITHIN_MIN = 60;
 
