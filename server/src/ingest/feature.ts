@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { backfillSchema, reportReplySchema, reportSchema, storeResultSchema } from '@beehive/core/api/ingest';
 import { MAX_READINGS_PER_REQUEST } from '@beehive/core/limits';
 import { checkReadings } from '@beehive/core/reading';
+import { SECOND_MS } from '@beehive/core/time';
 
 import { isoTime } from '../clock';
 import { asOwner } from '../database/asUser';
@@ -17,6 +18,9 @@ import { groupCommit } from './groupCommit';
 import { ingestGroup } from './pipeline';
 import type { Receipt, Upload } from './upload';
 
+/** Shorter than the minute after which a silent connection is closed, so that the caller hears why. */
+const MAX_WAIT_S = 50;
+
 async function requireKey(request: FastifyRequest): Promise<void> {
   if (bearerToken(request)) return;
   throw new ApiError(401, 'missing_device_key', 'Send the device key as "Authorization: Bearer <key>"');
@@ -27,6 +31,12 @@ export const ingest: Feature = (app, { database, clock, settings }) => {
     concurrency: database.concurrency,
     maxSize: MAX_READINGS_PER_REQUEST,
     sizeOf: ({ checked }) => checked.accepted.length + 10,
+    maxWaitMs: MAX_WAIT_S * SECOND_MS,
+    tooLate: new ApiError(
+      503,
+      'server_busy',
+      `The report waited ${MAX_WAIT_S} seconds and was not stored; try again later`,
+    ),
     keyOf: ({ imei }) => imei,
     commit: (uploads) =>
       inTransaction(database.db, (db) => ingestGroup(db, uploads, clock.now(), !settings.standIn)),

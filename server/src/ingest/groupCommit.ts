@@ -3,6 +3,9 @@ export interface GroupCommitOptions<Item, Result> {
   /** A group closes once the sizes of its items reach this, which keeps its transaction short. */
   maxSize: number;
   sizeOf(item: Item): number;
+  /** An item that no commit has taken by then is refused with `tooLate`, so a stalled database cannot fill the memory. */
+  maxWaitMs: number;
+  tooLate: Error;
   /** Items with one key are committed in the order in which they came. */
   keyOf(item: Item): string;
   /** Commits the items together and gives each one's result, or the error that refuses it, in order. */
@@ -14,6 +17,7 @@ export interface GroupCommitOptions<Item, Result> {
 interface Waiting<Item, Result> {
   item: Item;
   key: string;
+  deadline: NodeJS.Timeout;
   resolve(result: Result): void;
   reject(error: unknown): void;
 }
@@ -23,19 +27,21 @@ export function groupCommit<Item, Result>(
   options: GroupCommitOptions<Item, Result>,
 ): (item: Item) => Promise<Result> {
   type Group = Waiting<Item, Result>[];
-  let waiting: Group = [];
+  const waiting = new Set<Waiting<Item, Result>>();
   const busyKeys = new Set<string>();
   let workers = 0;
 
   const takeGroup = (): Group => {
     const group: Group = [];
     let size = 0;
-    waiting = waiting.filter((entry) => {
-      if (size >= options.maxSize || busyKeys.has(entry.key)) return true;
+    for (const entry of waiting) {
+      if (size >= options.maxSize) break;
+      if (busyKeys.has(entry.key)) continue;
       size += options.sizeOf(entry.item);
       group.push(entry);
-      return false;
-    });
+      waiting.delete(entry);
+      clearTimeout(entry.deadline);
+    }
     return group;
   };
 
@@ -66,7 +72,12 @@ export function groupCommit<Item, Result>(
 
   return (item) =>
     new Promise((resolve, reject) => {
-      waiting.push({ item, key: options.keyOf(item), resolve, reject });
+      const deadline = setTimeout(() => {
+        waiting.delete(entry);
+        reject(options.tooLate);
+      }, options.maxWaitMs);
+      const entry = { item, key: options.keyOf(item), deadline, resolve, reject };
+      waiting.add(entry);
       if (workers >= options.concurrency) return;
       workers++;
       setImmediate(work);

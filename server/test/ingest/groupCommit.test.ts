@@ -1,8 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { expect, test } from 'vitest';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { groupCommit } from '../../src/ingest/groupCommit';
+
+beforeEach(() => void vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] }));
+afterEach(() => void vi.useRealTimers());
 
 /** Items are named like `a1`: a key and a number. A commit lasts until the test ends it. */
 function startQueue(mayBeOneItemsFault = true) {
@@ -11,6 +14,8 @@ function startQueue(mayBeOneItemsFault = true) {
     concurrency: 2,
     maxSize: 3,
     sizeOf: () => 1,
+    maxWaitMs: 1000,
+    tooLate: new Error('too late'),
     keyOf: (item) => item[0]!,
     mayBeOneItemsFault: () => mayBeOneItemsFault,
     commit: (items) =>
@@ -39,4 +44,16 @@ test('a failure that no item can have caused is not tried again', async () => {
   commits[0]!.fail();
   expect((await results).map(({ status }) => status)).toEqual(['rejected', 'rejected']);
   expect(await groups()).toHaveLength(1);
+});
+
+test('an item that waits too long is refused and never committed, unlike one already under way', async () => {
+  const { submit, commits, groups } = startQueue();
+  const first = submit('a1');
+  await groups();
+  const second = submit('a2');
+  vi.advanceTimersByTime(1000);
+  await expect(second).rejects.toThrow('too late');
+  commits[0]!.pass();
+  expect(await first).toBe('a1');
+  expect(await groups()).toEqual(['a1']);
 });
