@@ -1,7 +1,9 @@
+import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { alertSchema } from '@beehive/core/api/alert';
 
+import { raise } from '../support/delivery';
 import { shareWith } from '../support/sharing';
 import { startTestServer, type TestServer } from '../support/testServer';
 import { watchHive } from './support';
@@ -28,6 +30,29 @@ test('lists run newest first, and pages neither skip nor repeat alerts made in o
   const { body: first } = await hive.user.get('/alerts?limit=2');
   expect(first.map(({ scaleName }: any) => scaleName)).toEqual(['Acacia', 'Linden meadow']);
   expect(await hours(`/alerts?limit=2&before=${first[1].id}`)).toEqual([8, 5]);
+});
+
+test("the account's pages hold every alert in order, however they are spread over its scales", async () => {
+  const user = await server.signIn();
+  const scales = [];
+  for (let count = 0; count < 8; count++) scales.push(await user.addScale());
+  const bursts = fc.sample(fc.tuple(fc.constantFrom(...scales), fc.constantFrom(1, 1, 1, 9)), {
+    seed: 1,
+    numRuns: 20,
+  });
+  const newestFirst: string[] = [];
+  for (const [scale, count] of bursts)
+    newestFirst.unshift(...(await raise(server, scale, undefined, undefined, count)).reverse());
+
+  for (const limit of [2, 7, 25, 1000]) {
+    const listed: string[] = [];
+    for (let before = ''; listed.length < newestFirst.length; before = `&before=${listed.at(-1)}`) {
+      const { body: page } = await user.get(`/alerts?limit=${limit}${before}`);
+      expect(page).toHaveLength(Math.min(limit, newestFirst.length - listed.length));
+      listed.push(...page.map(({ id }: any) => id));
+    }
+    expect(listed).toEqual(newestFirst);
+  }
 });
 
 test('filters by the time of the reading and by type', async () => {
