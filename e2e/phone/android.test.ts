@@ -41,6 +41,13 @@ test('the manifest declares each permission that the app asks for', () => {
   expect(manifest['uses-feature'].filter(({ required }) => required !== 'false')).toEqual([]);
 });
 
+test("the Bluetooth library's unbounded location permissions are taken out of the merged manifest", () => {
+  expect(manifest['uses-permission-sdk-23']).toEqual([
+    { name: 'android.permission.ACCESS_COARSE_LOCATION', node: 'remove' },
+    { name: 'android.permission.ACCESS_FINE_LOCATION', node: 'remove' },
+  ]);
+});
+
 test('a release has no cleartext HTTP, no backup of its session and no debug key', () => {
   // React Native's Gradle plugin fills this with true for debug and false for release.
   expect(manifest.application).toMatchObject({

@@ -39,6 +39,12 @@ test('the Xcode project refers only to objects and files that exist', () => {
   });
 });
 
+test('the file library is built without the call that the privacy manifest gives no reason for', () => {
+  const podspec = path.join(NODE_MODULES, 'react-native-file-access/ReactNativeFileAccess.podspec');
+  const [flag] = matches(readProjectFile(podspec), /defined\?\((\$\w+Privacy\w+)\)/g);
+  expect(readProjectFile('ios/Podfile')).toContain(`\n${flag} = true\n`);
+});
+
 test('each font is registered and copied into the app', () => {
   const fontsIn = (folder: string) => readdirSync(folder).filter((file) => file.endsWith('.ttf'));
   const own = fontsIn(path.join(MOBILE, 'App/Assets/Fonts'));
