@@ -1,8 +1,8 @@
 // The whole app on the real server, with the native files that a phone would load.
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Linking, NativeModules, Platform } from 'react-native';
+import { Linking, NativeModules, Platform } from 'react-native';
 import MapView from 'react-native-maps';
-import notifee, { AuthorizationStatus, EventType } from 'react-native-notify-kit';
+import { AuthorizationStatus } from 'react-native-notify-kit';
 import * as camera from 'react-native-vision-camera';
 
 import { App } from 'App/App';
@@ -10,11 +10,13 @@ import build from 'App/Config/build.json';
 import { i18n } from 'App/Locales';
 import { navigationRef } from 'App/Navigation/routes';
 import { queryClient } from 'App/Queries/client';
+import { localChannel } from 'App/Services/Push/localChannel';
 import { listenForTaps } from 'App/Services/Push/notifier';
 import { http } from 'App/Services/http';
 import { endSession } from 'App/Services/session';
 
 import { startDemoServer } from './support/demoServer';
+import { moveAppTo, tapNotification } from './support/system';
 
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -41,7 +43,7 @@ async function layOut(label: RegExp) {
 }
 
 beforeAll(async () => {
-  Object.assign(AppState, { currentState: 'active' });
+  moveAppTo('active');
   jest.spyOn(console, 'error').mockImplementation((...words) => {
     // Replies from a real server arrive whenever they do, outside any act().
     if (!String(words[0]).includes('not wrapped in act')) faults.push(words.join(' '));
@@ -156,6 +158,19 @@ describe('the QR scanner', () => {
     expect(screen.getByLabelText('IMEI').props.value).toBe(IMEI);
   });
 
+  test('switches the camera off behind another app or screen', async () => {
+    const isActive = () => screen.UNSAFE_getByType('Camera' as any).props.isActive;
+    await open('AddScale');
+    await press('Scan QR code');
+    await see(/^Point the camera/);
+    act(() => moveAppTo('background'));
+    expect(isActive()).toBe(false);
+    act(() => moveAppTo('active'));
+    expect(isActive()).toBe(true);
+    await act(async () => navigationRef.navigate('Profile'));
+    expect(isActive()).toBe(false);
+  });
+
   test('falls back to typing when the permission is denied', async () => {
     jest
       .mocked(camera.useCameraPermission)
@@ -176,9 +191,9 @@ describe('the QR scanner', () => {
 });
 
 test('Notifications says when the phone blocks them', async () => {
-  jest
-    .mocked(notifee.getNotificationSettings)
-    .mockResolvedValue({ authorizationStatus: AuthorizationStatus.DENIED } as any);
+  NativeModules.NotifeeApiModule.getNotificationSettings.mockResolvedValue({
+    authorizationStatus: AuthorizationStatus.DENIED,
+  });
   await queryClient.invalidateQueries({ refetchType: 'none' });
   await open('Notifications');
   await see('News and tips');
@@ -188,10 +203,23 @@ test('Notifications says when the phone blocks them', async () => {
 test('a notification that was tapped before the app was up opens its scale and tab', async () => {
   listenForTaps();
   const notice = JSON.stringify({ id: 'tapped', type: 'moved', scaleId, title: '', body: '' });
-  const onEvent = jest.mocked(notifee.onBackgroundEvent).mock.lastCall[0];
-  await onEvent({ type: EventType.PRESS, detail: { notification: { id: 'tapped', data: { notice } } } });
+  tapNotification({ id: 'tapped', data: { notice } });
   render(<App />);
   expect(await see('Distance from home')).toBeTruthy();
+});
+
+test('an alert shows as a banner after Android closed the screens but kept the process', async () => {
+  await open('ScaleList');
+  act(() => moveAppTo('background'));
+  screen.unmount();
+  moveAppTo('active');
+  await open('ScaleList');
+  // The banner's library leaves its timer running.
+  jest.useFakeTimers();
+  await act(() => localChannel.emitTestAlert());
+  expect(screen.getByTestId('banner')).toHaveTextContent(/Test alert/);
+  screen.unmount();
+  jest.useRealTimers();
 });
 
 test('plurals follow the language without Intl.PluralRules of its own', () => {

@@ -1,24 +1,28 @@
 import { AxiosError } from 'axios';
-import { AppRegistry, AppState, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
-import notifee, { EventType } from 'react-native-notify-kit';
+import { AppRegistry, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
+import { i18n } from 'App/Locales';
 import { useTapped } from 'App/Services/Push/SystemNotifier';
-import { registerHeadlessCheck } from 'App/Services/Push/backgroundCheck';
+import { listenForChecks } from 'App/Services/Push/backgroundCheck';
 import { localChannel } from 'App/Services/Push/localChannel';
 import { listenForTaps } from 'App/Services/Push/notifier';
 import { createSocketChannel, SILENCE_LIMIT_MS } from 'App/Services/Push/socketChannel';
 import { http } from 'App/Services/http';
 import { chooseServer, endSession, startSession, useSession } from 'App/Services/session';
 
+import { moveAppTo, tapNotification } from '../support/system';
+
 // Only the network is scripted here, on a virtual clock. The Chromium tests use the real server.
 let stream: any[];
 let isDown: boolean;
+let language: string | undefined;
 let received: string[];
 let stop: () => void;
 
 const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 const { connect, close } = NativeModules.WebSocketModule;
-const shown = () => jest.mocked(notifee.displayNotification).mock.calls.map(([notification]) => notification);
+const { createChannels, displayNotification, getInitialNotification } = NativeModules.NotifeeApiModule;
+const shown = () => displayNotification.mock.calls.map(([notification]) => notification);
 const pageAfter = (after: number) => ({ items: stream.slice(after), cursor: stream.length, more: false });
 
 function add(title: string, type = 'low_battery') {
@@ -26,8 +30,12 @@ function add(title: string, type = 'low_battery') {
 }
 
 http.defaults.adapter = async (config): Promise<any> => {
-  if (isDown) throw new AxiosError('Network Error', 'ERR_NETWORK', config);
-  const data = config.url === '/devices' ? { cursor: stream.length } : pageAfter(config.params.after);
+  const data = {
+    '/devices': { cursor: stream.length },
+    '/notifications': pageAfter(config.params?.after),
+    '/me': language && { language },
+  }[config.url];
+  if (isDown || !data) throw new AxiosError('Network Error', 'ERR_NETWORK', config);
   return { status: 200, data, config, headers: {} };
 };
 
@@ -49,17 +57,23 @@ function listen() {
   return pass();
 }
 
+/** As in a launch with no screen: Android runs the headless task, and iOS sends an event. */
 async function checkInBackground() {
+  NativeModules.RNBackgroundFetch.finish.mockClear();
   const register = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation(() => {});
-  registerHeadlessCheck();
-  await register.mock.lastCall[1]()({ taskId: 'task', timeout: false });
+  const task = { taskId: 'task', timeout: false };
+  listenForChecks();
+  if (Platform.OS === 'android') await register.mock.lastCall[1]()(task);
+  else DeviceEventEmitter.emit('fetch', task);
+  await pass();
   expect(NativeModules.RNBackgroundFetch.finish).toHaveBeenLastCalledWith('task');
 }
 
 beforeEach(async () => {
   jest.useFakeTimers();
   jest.clearAllMocks();
-  [stream, received, isDown] = [[], [], false];
+  [stream, received, isDown, language] = [[], [], false, 'en'];
+  await i18n.changeLanguage('en');
   useSession.setState({ isRestored: true });
   chooseServer('https://hives.example');
   await launch();
@@ -106,8 +120,11 @@ test('a closed app shows what it missed, and the socket does not repeat it', asy
   await listen();
   await sendFrame();
 
-  const body = Platform.OS === 'android' ? 'Hive &#60;2&#62;' : 'Hive <2>';
-  expect(shown()).toMatchObject([{ title: 'loss', body, android: { channelId: 'urgent' } }]);
+  expect(shown()).toMatchObject([
+    Platform.OS === 'android'
+      ? { title: 'loss', body: 'Hive &#60;2&#62;', android: { channelId: 'urgent' } }
+      : { title: 'loss', body: 'Hive <2>', ios: { sound: 'default' } },
+  ]);
   expect(received).toEqual([]);
 });
 
@@ -133,20 +150,32 @@ test('a flood becomes five notifications, with the urgent one on top', async () 
   ]);
 });
 
+test.each([
+  ['de', '2 weitere Benachrichtigungen', 'Dringende Alarme'],
+  [undefined, '2 more notifications', 'Urgent alerts'],
+])(
+  "on an English phone, a check that reads the account's language as %s shows %j",
+  async (given, summary, channel) => {
+    language = given;
+    for (let count = 0; count < 6; count++) add(`battery ${count}`);
+    await checkInBackground();
+    expect(shown()[0].title).toBe(summary);
+    expect(createChannels.mock.lastCall?.[0][0].name).toBe(Platform.OS === 'android' ? channel : undefined);
+  },
+);
+
 test('the tap that starts the app is acted on once', async () => {
   add('theft', 'moved');
   await checkInBackground();
   const [notification] = shown();
-  AppState.currentState = 'active';
-  jest.mocked(notifee.getInitialNotification).mockResolvedValue({ notification } as any);
+  getInitialNotification.mockResolvedValue({ notification });
   listenForTaps();
+  moveAppTo('active');
   await pass();
   expect(useTapped.getState().notice).toMatchObject({ type: 'moved', scaleId: 'hive' });
 
   useTapped.setState({ notice: null });
-  await jest
-    .mocked(notifee.onBackgroundEvent)
-    .mock.lastCall[0]({ type: EventType.PRESS, detail: { notification } });
+  tapNotification(notification);
   expect(useTapped.getState().notice).toBeNull();
 });
 

@@ -7,7 +7,6 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
-jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -42,6 +42,7 @@ function files() {
 }
 
 const ANDROID_14 = 34;
+const AUTHORIZED = 1;
 const { reactNativeVersion } = NativeModules.PlatformConstants.getConstants();
 
 Object.assign(NativeModules, {
@@ -72,6 +73,17 @@ Object.assign(NativeModules, {
     start: resolving(2),
     stop: resolving(true),
     finish: jest.fn(),
+  },
+  NotifeeApiModule: {
+    ...emitter(),
+    getConstants: () => ({ ANDROID_API_LEVEL: ANDROID_14 }),
+    getNotificationSettings: resolving({ authorizationStatus: AUTHORIZED }),
+    requestPermission: resolving({ authorizationStatus: AUTHORIZED }),
+    isChannelBlocked: resolving(false),
+    createChannels: resolving(),
+    displayNotification: resolving(),
+    cancelAllNotifications: resolving(),
+    getInitialNotification: resolving(null),
   },
   RNMapsAirModule: {},
   RNCDatePicker: picker(),

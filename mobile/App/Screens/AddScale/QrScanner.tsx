@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Linking, StyleSheet } from 'react-native';
@@ -10,6 +11,7 @@ import { Stack } from 'App/Components/Layout';
 import { Notice } from 'App/Components/Notice';
 import { Text } from 'App/Components/Text';
 import { useCodeOutput } from 'App/Services/useCodeOutput';
+import { useIsInFront } from 'App/Services/useIsInFront';
 import { color, sizes } from 'App/Theme';
 
 interface QrScannerProps {
@@ -30,6 +32,9 @@ const Window = styled.View`
 
 function Viewfinder({ device, onImei, onFailure }: ViewfinderProps): ReactElement {
   const { t } = useTranslation();
+  // The library leaves the camera running behind another screen or app.
+  const isOnTop = useIsFocused();
+  const isInFront = useIsInFront();
   const [sawOtherCode, setSawOtherCode] = useState(false);
   const output = useCodeOutput((texts) => {
     const [imei, another] = new Set(texts.map(imeiInLabel).filter((found) => found !== null));
@@ -43,7 +48,7 @@ function Viewfinder({ device, onImei, onFailure }: ViewfinderProps): ReactElemen
       <Window>
         <Camera
           style={StyleSheet.absoluteFill}
-          isActive
+          isActive={isOnTop && isInFront}
           device={device}
           outputs={[output]}
           onError={onFailure}

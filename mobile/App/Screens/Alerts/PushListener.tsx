@@ -1,5 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
-import { type ReactElement, useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -15,6 +14,7 @@ import { localChannel } from 'App/Services/Push/localChannel';
 import { notifier } from 'App/Services/Push/notifier';
 import { createSocketChannel } from 'App/Services/Push/socketChannel';
 import { onSignOut, useSession } from 'App/Services/session';
+import { useIsInFront } from 'App/Services/useIsInFront';
 
 import { Banner } from './Banner';
 import { openNotice } from './openNotice';
@@ -25,14 +25,12 @@ onSignOut(() => {
   return notifier.clear();
 });
 
-const watchFocus = (onChange: () => void): (() => void) => focusManager.subscribe(onChange);
-
 /** Shows what arrives while someone is signed in, and opens what they tap. */
 export function PushListener(): ReactElement {
   const { t } = useTranslation();
   const session = useSession((state) => state.session);
   const tapped = useTapped(({ notice }) => notice);
-  const isInFront = useSyncExternalStore(watchFocus, () => focusManager.isFocused());
+  const isInFront = useIsInFront();
   const [unseen, setUnseen] = useState<PushMessage[]>([]);
   const [news, setNews] = useState<Notice | null>(null);
   const [isReading, setIsReading] = useState(false);

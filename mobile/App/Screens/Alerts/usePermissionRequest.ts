@@ -9,8 +9,9 @@ const ASKED_KEY = 'permissionAsked.v1';
 
 async function askOnce(): Promise<void> {
   if (await pushStore.getItem(ASKED_KEY)) return;
-  await askForPermission();
+  // Noted first: Android brings the app back to the front before it gives the answer, and a second refusal is final.
   await pushStore.setItem(ASKED_KEY, 'yes');
+  await askForPermission();
 }
 
 /** Asks once on each phone, when there is a scale to be alerted about. A browser may ask only after a press. */

@@ -1,12 +1,25 @@
+import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 
+import type { Account } from '@beehive/core/api/account';
 import type { PushPage } from '@beehive/core/api/notification';
+import { i18n } from 'App/Locales';
 import { http } from 'App/Services/http';
 import { onSignOut, restoreSession } from 'App/Services/session';
 
+import type { PushMessage } from './PushChannel';
 import { digest } from './digest';
 import { inboxOf } from './inbox';
 import { notifier } from './notifier';
+
+/** With no screen up, the channels' names and the summary would be in the phone's language. */
+async function showInAccountLanguage(messages: PushMessage[]): Promise<void> {
+  await http
+    .get<Account>('/me')
+    .then(({ data }) => i18n.changeLanguage(data.language))
+    .catch(() => {});
+  await notifier.show(digest(messages));
+}
 
 async function showMissedPushes(): Promise<void> {
   const session = await restoreSession();
@@ -15,7 +28,7 @@ async function showMissedPushes(): Promise<void> {
   let page: PushPage = { items: [], cursor: await inbox.register(), more: true };
   while (page.more) {
     page = (await http.get<PushPage>('/notifications', { params: { after: page.cursor } })).data;
-    await inbox.take(page, (messages) => notifier.show(digest(messages)));
+    await inbox.take(page, showInAccountLanguage);
   }
 }
 
@@ -25,8 +38,10 @@ async function runCheck(taskId: string): Promise<void> {
   BackgroundFetch.finish(taskId);
 }
 
-/** Call once as the bundle loads. Android runs this task when the app is closed, and after a reboot. */
-export function registerHeadlessCheck(): void {
+/** Call once as the bundle loads, since the system starts a closed app for a check without showing a screen. */
+export function listenForChecks(): void {
+  // iOS has no headless task, and hands the check only to the callback that asks for checks.
+  if (Platform.OS === 'ios') return startBackgroundChecks();
   BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
     timeout ? BackgroundFetch.finish(taskId) : runCheck(taskId),
   );
