@@ -3,7 +3,8 @@ import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { pipeline } from 'node:stream/promises';
+import { Readable } from 'node:stream';
+import { finished, pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 
 import { syncPath } from '../database/dataDir';
@@ -31,6 +32,9 @@ export async function backUp(db: Db, file: string): Promise<RowCounts> {
     await rename(draft, file);
     syncPath(path.dirname(file));
     return counts;
+  } catch (error) {
+    const { syscall, message } = error as NodeJS.ErrnoException;
+    throw syscall ? new StartupError(`${file} cannot be written (${message}).`) : error;
   } finally {
     await rm(draft, { force: true });
   }
@@ -55,6 +59,12 @@ async function* readParts(file: string): AsyncGenerator<Part> {
   }
 }
 
-export function restore(db: Db, file: string): Promise<RowCounts> {
-  return loadSnapshot(db, readParts(file));
+export async function restore(db: Db, file: string): Promise<RowCounts> {
+  try {
+    return await loadSnapshot(db, readParts(file));
+  } catch (error) {
+    // Damage can fail a statement long before gzip's checksum, at the end of the file, shows the cause.
+    if (!(error instanceof StartupError)) await finished(Readable.from(readParts(file)).resume());
+    throw error;
+  }
 }

@@ -4,56 +4,62 @@ import path from 'node:path';
 import type { Command } from 'commander';
 
 import { clusterIn, DataDirInUseError } from '../database/dataDir';
-import type { Database, Db } from '../database/database';
-import { explainOpenFailure, openDatabase, openEngine } from '../database/open';
+import type { Db } from '../database/database';
+import { migrate } from '../database/migrate';
+import { explainOpenFailure, openEngine } from '../database/open';
 import { readSettings, type Settings, StartupError } from '../settings';
 import { restore } from './backup';
 import { askServer } from './controlPort';
 import { readDeviceList } from './deviceList';
-import { loadSnapshot, type RowCounts, takeSnapshot } from './snapshot';
+import { listTables, loadSnapshot, takeSnapshot } from './snapshot';
 import { describeRows, type TaskName, TASKS } from './tasks';
 
 function currentSettings(overrides: NodeJS.ProcessEnv = {}): Settings {
   return readSettings({ ...process.env, ...overrides }, false);
 }
 
-function using<Result>(database: Database, work: (db: Db) => Promise<Result>): Promise<Result> {
-  return work(database.db).finally(() => database.close());
-}
-
-/** Run from the wrong folder, a job would otherwise succeed on a new, empty database. */
-async function openExisting(settings: Settings): Promise<Database> {
-  if (settings.databaseUrl || existsSync(clusterIn(settings.dataDir))) return openDatabase(settings);
-  throw new StartupError(
-    `DATA_DIR: there is no database in ${settings.dataDir}. Give this command the server's DATA_DIR or DATABASE_URL, or start the server once.`,
-  );
-}
-
-async function fillNew(settings: Settings, fill: (db: Db) => Promise<RowCounts>): Promise<RowCounts> {
-  try {
-    return await using(await openEngine(settings), fill);
-  } catch (error) {
+/** Opens the database as it stands, with no migration. */
+async function using<Result>(settings: Settings, work: (db: Db) => Promise<Result>): Promise<Result> {
+  const explained = (error: unknown): never => {
     throw explainOpenFailure(error, settings);
-  }
+  };
+  const database = await openEngine(settings).catch(explained);
+  return work(database.db)
+    .catch(explained)
+    .finally(() => database.close());
+}
+
+/** With a wrong setting, or after a failed restore, a job would otherwise succeed on an empty database. */
+async function usingExisting<Result>(settings: Settings, work: (db: Db) => Promise<Result>): Promise<Result> {
+  const { databaseUrl, dataDir } = settings;
+  const empty = new StartupError(
+    `${databaseUrl ? 'DATABASE_URL: this database is empty' : `DATA_DIR: there is no database in ${dataDir}`}. Give this command the server's DATA_DIR or DATABASE_URL, or start the server once.`,
+  );
+  if (!databaseUrl && !existsSync(clusterIn(dataDir))) throw empty;
+  return using(settings, async (db) => {
+    if ((await listTables(db)).length === 0) throw empty;
+    return work(db);
+  });
 }
 
 async function runTask(name: TaskName, input: unknown): Promise<void> {
   const settings = currentSettings();
-  const outcome = await openExisting(settings).then(
-    (database) => using(database, (db) => TASKS[name](db, input)),
-    (error: unknown) => {
-      if (error instanceof DataDirInUseError) return askServer(settings.dataDir, name, input);
-      throw error;
-    },
-  );
+  const outcome = await usingExisting(settings, async (db) => {
+    // A backup taken before an upgrade must still suit the earlier release.
+    if (name !== 'backup') await migrate(db);
+    return TASKS[name](db, input);
+  }).catch((error: unknown) => {
+    if (error instanceof DataDirInUseError) return askServer(settings.dataDir, name, input);
+    throw error;
+  });
   console.log(outcome);
 }
 
 async function moveToPostgres(url: string): Promise<void> {
   const target = currentSettings({ DATABASE_URL: url });
   if (!target.databaseUrl) throw new StartupError('The address must start with postgres://');
-  const counts = await using(await openExisting({ ...target, databaseUrl: undefined }), (source) =>
-    takeSnapshot(source, (parts) => fillNew(target, (db) => loadSnapshot(db, parts))),
+  const counts = await usingExisting({ ...target, databaseUrl: undefined }, (source) =>
+    takeSnapshot(source, (parts) => using(target, (db) => loadSnapshot(db, parts))),
   );
   console.log(
     `Copied ${describeRows(counts)}. Start the server with DATABASE_URL set to that address.\n${target.dataDir} is unchanged.`,
@@ -72,7 +78,7 @@ export function addOperatorCommands(program: Command): void {
     .description('fill a new DATA_DIR, or a new database at DATABASE_URL, from a backup')
     .argument('<file>', 'made by the backup command')
     .action(async (file: string) => {
-      const counts = await fillNew(currentSettings(), (db) => restore(db, file));
+      const counts = await using(currentSettings(), (db) => restore(db, file));
       console.log(`Restored ${describeRows(counts)}.`);
     });
 

@@ -1,5 +1,8 @@
+import { once } from 'node:events';
 import { readFile, rm, writeFile } from 'node:fs/promises';
+import { type IncomingMessage, request } from 'node:http';
 import path from 'node:path';
+import { json } from 'node:stream/consumers';
 
 import type { ErrorBody } from '@beehive/core/api/error';
 
@@ -48,17 +51,19 @@ export async function openControlPort(context: Context): Promise<() => Promise<v
   };
 }
 
+/** Not by `fetch`, which gives up after five minutes: a large backup takes longer. */
+async function post(dataDir: string, name: TaskName, input: unknown): Promise<IncomingMessage> {
+  const { url, token } = JSON.parse(await readFile(addressFile(dataDir), 'utf8')) as Record<string, string>;
+  const asking = request(`${url}/${name}`, { method: 'POST', headers: { authorization: `Bearer ${token}` } });
+  const [response] = (await once(asking.end(JSON.stringify(input)), 'response')) as [IncomingMessage];
+  return response;
+}
+
 export async function askServer(dataDir: string, name: TaskName, input: unknown): Promise<string> {
-  const response = await readFile(addressFile(dataDir), 'utf8')
-    .then((text) => {
-      const { url, token } = JSON.parse(text) as { url: string; token: string };
-      const headers = { authorization: `Bearer ${token}` };
-      return fetch(`${url}/${name}`, { method: 'POST', headers, body: JSON.stringify(input) });
-    })
-    .catch(() => {
-      throw new StartupError(`Another beehive-scale process is using ${dataDir} and did not answer.`);
-    });
-  const { message } = (await response.json()) as Pick<ErrorBody, 'message'>;
-  if (!response.ok) throw new StartupError(message);
+  const response = await post(dataDir, name, input).catch(() => {
+    throw new StartupError(`Another beehive-scale process is using ${dataDir} and did not answer.`);
+  });
+  const { message } = (await json(response)) as Pick<ErrorBody, 'message'>;
+  if (response.statusCode !== 200) throw new StartupError(message);
   return message;
 }

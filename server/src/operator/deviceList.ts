@@ -24,8 +24,9 @@ export async function readDeviceList(file: string): Promise<Device[]> {
     info: true,
     columns(headings: string[]) {
       const fields = headings.map(fieldFor);
-      if (fields.includes('imei') && fields.includes('deviceKey')) return fields;
-      throw new StartupError(`The first line of ${file} must name the columns imei and deviceKey`);
+      const isNamedOnce = (name: string): boolean => fields.filter((field) => field === name).length === 1;
+      if (isNamedOnce('imei') && isNamedOnce('deviceKey')) return fields;
+      throw new StartupError(`The first line of ${file} must name the columns imei and deviceKey, once each`);
     },
   });
   const devices: Device[] = [];

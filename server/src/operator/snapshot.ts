@@ -16,7 +16,7 @@ export type Part =
 /** Rows by table. */
 export type RowCounts = Record<string, number>;
 
-async function listTables(db: Db): Promise<string[]> {
+export async function listTables(db: Db): Promise<string[]> {
   const { rows } = await sql<{ name: string }>`
     select tablename as name from pg_tables
     where schemaname = current_schema() and tablename <> 'migrations' order by tablename
@@ -29,6 +29,8 @@ function count(counts: RowCounts, table: string, rows: string[]): void {
 }
 
 async function* readParts(db: Db, counts: RowCounts): AsyncGenerator<Part> {
+  // An account that row-level security binds then fails, and does not quietly get a part of the rows.
+  await sql`set local row_security = off`.execute(db);
   yield { kind: 'start', migrations: await appliedMigrations(db) };
   for (const table of await listTables(db)) {
     await sql`declare part no scroll cursor for select t::text as row from ${sql.id(table)} t`.execute(db);
@@ -112,7 +114,7 @@ export function loadSnapshot(db: Db, parts: AsyncIterable<Part>): Promise<RowCou
   return db.transaction().execute(async (transaction) => {
     if ((await listTables(transaction)).length === 0) return writeParts(transaction, parts);
     throw new StartupError(
-      'That database is already in use, and nothing was changed. Name a new DATA_DIR, or a new PostgreSQL database.',
+      'That database already has tables, and nothing was changed. Name a new DATA_DIR, or a new PostgreSQL database.',
     );
   });
 }

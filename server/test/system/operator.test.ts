@@ -1,6 +1,7 @@
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { gunzipSync, gzipSync } from 'node:zlib';
 
 import { sql } from 'kysely';
 import pg from 'pg';
@@ -8,7 +9,9 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { imeiFromSerial } from '@beehive/core/imei';
 
+import { appliedMigrations, applyMigrations } from '../../src/database/migrate';
 import { openDatabase } from '../../src/database/open';
+import { openPostgres } from '../../src/database/postgres';
 import { readSettings } from '../../src/settings';
 import { createPostgresDatabase } from '../support/databases';
 import { runCommand, type ServerProcess, startServerProcess } from '../support/serverProcess';
@@ -82,6 +85,8 @@ test('the jobs work while the embedded server runs', async () => {
   const csv = path.join(dir, 'keys.csv');
   await writeFile(csv, `\ufeffIMEI;Device key\r\n${imei};${KEY}\r\n${other};short\r\n`);
   expect(await run('register-keys', csv)).toEqual(saying(1, 'Line 3: deviceKey must have at least 16'));
+  await writeFile(csv, `imei,deviceKey,Key\n${imei},${KEY},${KEY}2\n`);
+  expect(await run('register-keys', csv)).toEqual(saying(1, 'once each'));
   await writeFile(csv, `\ufeffIMEI;Device key\r\n${imei};${KEY}\r\n${other}; ${KEY}2\r\n\r\n`);
   expect(await run('register-keys', csv)).toEqual(saying(0, 'Registered 2 keys'));
 
@@ -101,6 +106,7 @@ test('the jobs work while the embedded server runs', async () => {
 
   expect(await run('backup', path.join(dir, 'live'))).toEqual(saying(0, '2 scales and 6,000 readings'));
   expect(await run('backup', path.join(dir, 'live'))).toEqual(saying(1, 'exists already'));
+  expect(await run('backup', path.join(dir, 'absent/live'))).toEqual(saying(1, 'live cannot be written'));
 }, 180_000);
 
 test('news queued while the server is stopped goes out once it starts', async () => {
@@ -125,10 +131,11 @@ test('a restored backup and a moved database match the original row for row, and
   expect(await run('backup', file)).toEqual(saying(0, '6,000 readings'));
   await writeFile(cut, (await readFile(file)).subarray(0, -20));
   expect(await runCommand(['restore', cut], restored)).toEqual(saying(1, 'Nothing was changed'));
+  expect(await runCommand(['backup', path.join(dir, 'none')], restored)).toEqual(saying(1, 'no database'));
   expect(await runCommand(['restore', file], restored)).toEqual(saying(0, '6,000 readings'));
-  expect(await runCommand(['restore', file], restored)).toEqual(saying(1, 'already in use'));
+  expect(await runCommand(['restore', file], restored)).toEqual(saying(1, 'already has tables'));
   expect(await run('move-to-postgres', moved.DATABASE_URL)).toEqual(saying(0, '6,000 readings'));
-  expect(await run('move-to-postgres', moved.DATABASE_URL)).toEqual(saying(1, 'already in use'));
+  expect(await run('move-to-postgres', moved.DATABASE_URL)).toEqual(saying(1, 'already has tables'));
 
   for (const env of [restored, moved]) {
     expect(await contents(env)).toEqual(original);
@@ -146,4 +153,32 @@ test('a restored backup and a moved database match the original row for row, and
 test('a job refuses a folder that holds no database', async () => {
   const elsewhere = { DATA_DIR: path.join(dir, 'nothing') };
   expect(await runCommand(['backup', path.join(dir, 'empty')], elsewhere)).toEqual(saying(1, 'no database'));
+});
+
+test('a failed restore names the damage, and leaves a database that no job takes for a real one', async () => {
+  const [file, damaged] = [path.join(dir, 'sound'), path.join(dir, 'damaged')];
+  const target = { DATABASE_URL: await createPostgresDatabase() };
+  await run('backup', file);
+  // A garbled row that is still JSON, under the checksum of the sound file.
+  const sound = await readFile(file);
+  const garbled = gzipSync(gunzipSync(sound).toString().replace('"rows":["(', '"rows":["x'));
+  await writeFile(damaged, Buffer.concat([garbled.subarray(0, -8), sound.subarray(-8)]));
+  expect(await runCommand(['restore', damaged], target)).toEqual(saying(1, 'cannot be read as a backup'));
+  expect(await runCommand(['backup', path.join(dir, 'none')], target)).toEqual(saying(1, 'is empty'));
+  expect(await runCommand(['restore', file], target)).toEqual(saying(0, '6,000 readings'));
+}, 180_000);
+
+test("a backup leaves an earlier release's database as it is, and refuses to hold only some rows", async () => {
+  const url = new URL(await createPostgresDatabase());
+  const { db, close } = openPostgres(url.href);
+  onTestFinished(close);
+  const earlier = ['001_accounts.sql'];
+  await db.transaction().execute((transaction) => applyMigrations(transaction, earlier));
+  const backUp = (name: string) => runCommand(['backup', path.join(dir, name)], { DATABASE_URL: url.href });
+  expect(await backUp('earlier')).toEqual(saying(0, 'Backed up'));
+  expect(await appliedMigrations(db)).toEqual(earlier);
+
+  url.username = `${url.pathname.slice(1)}_reader`;
+  await sql`create role ${sql.id(url.username)} login in role pg_read_all_data`.execute(db);
+  expect(await backUp('partial')).toEqual(saying(1, 'row-level security'));
 });
