@@ -32,6 +32,15 @@ test('only the operator registers keys, and one bad device refuses its whole lis
   expect((await report(imei, [{ grossKg: 40 }])).body.code).toBe('scale_not_added');
 });
 
+test('a fault is named by its field, and in a list by its place too', async () => {
+  const bad = { imei: '490154203237519', deviceKey };
+  expect((await register(bad)).body).toMatchObject({
+    field: 'imei',
+    message: expect.stringMatching(/^imei fails/),
+  });
+  expect((await register([{ imei: imeiFromSerial(8005), deviceKey }, bad])).body.field).toBe('1.imei');
+});
+
 test("a maker's key replaces the one that the app made", async () => {
   const scale = await (await server.signIn()).addScale();
   expect((await register({ imei: scale.imei, deviceKey })).body.alreadyAdded).toEqual([scale.imei]);

@@ -25,7 +25,12 @@ export const deviceSchema = z
 
 /** One device, or a list of them. */
 export const devicesSchema = z.preprocess(
-  (given) => (Array.isArray(given) ? given : [given]),
+  (given, context) => {
+    if (Array.isArray(given)) return given;
+    // Checked alone first, so that a fault is named `imei` and not `0.imei`.
+    for (const issue of deviceSchema.safeParse(given).error?.issues ?? []) context.addIssue({ ...issue });
+    return [given];
+  },
   z.array(deviceSchema).min(1, 'must name a device'),
 );
 
