@@ -14,7 +14,8 @@ const program = new Command('beehive-scale')
 
 program
   .command('serve', { isDefault: true })
-  .description('run the server and the portal (the default)')
+  .description('run the server and the portal (the default), or with --stand-in an empty one')
+  .showHelpAfterError('beehive-scale --help lists the commands.')
   .option('--stand-in', 'empty and in memory; any e-mail signs in with the code 000000', false)
   .action(serve);
 addOperatorCommands(program);

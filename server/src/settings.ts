@@ -11,18 +11,27 @@ export class StartupError extends Error {}
 export const SHORTEST_SECRET = 16;
 
 const PORT_RULE = 'must be a port number from 0 to 65535';
+const PASSWORD_RULE = 'with any #, / or ? in its password percent-encoded';
 const proxySchema = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 const environmentSchema = z.object({
   PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65_535, PORT_RULE).default(3000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
+  DATABASE_URL: z
+    .url({ protocol: /^postgres(ql)?$/, error: `must be a postgres:// address, ${PASSWORD_RULE}` })
+    .optional(),
+  SMTP_URL: z
+    .url({
+      protocol: /^smtps?$/,
+      hostname: /./,
+      error: `must be an smtp:// or smtps:// address, ${PASSWORD_RULE}`,
+    })
+    .optional(),
   MAIL_DIR: z.string().optional(),
   MAIL_FROM: z
     .string()
-    .includes('@', 'must hold an e-mail address')
+    .regex(/[^\s<@]@[^\s>@]/, 'must hold an e-mail address')
     .default('Beehive Scale <beehive@localhost>'),
   ADMIN_TOKEN: z
     .string()

@@ -92,6 +92,8 @@ test('an ordinary database owner can run it, once given the role that start-up a
 
 test('a wrong setting stops start-up and is named, without its password', async () => {
   await expectRefusal({ PORT: 'eighty', SMTP_URL: 'mail' }, /PORT: must be.*SMTP_URL: must be/s);
+  await expectRefusal({ SMTP_URL: 'smtp://', MAIL_FROM: 'Bees @' }, /SMTP_URL: must be.*MAIL_FROM: must/s);
+  await expectRefusal({ MAIL_DIR: path.join(ROOT, 'package.json') }, 'MAIL_DIR: cannot use');
   await expectRefusal({ DATA_DIR: path.join(ROOT, 'package.json') }, 'DATA_DIR: cannot use');
   const DATABASE_URL = `postgres://bees:hunter2@127.0.0.1:${await freePort()}/bees`;
   expect(await expectRefusal({ DATABASE_URL }, 'DATABASE_URL: cannot use')).not.toContain('hunter2');
