@@ -86,6 +86,20 @@ describe('a faulty file', () => {
     expect([...recording.faultyValues]).toEqual([['tempInC', [8]]]);
   });
 
+  test('names a time with no zone among zoned ones, and keeps the others', () => {
+    const { readings, rejected } = read(`${CLEAN}2026-06-01T10:20:00,41.4,34\n`);
+    expect(readings.map(({ line }) => line)).toEqual([2, 3]);
+    expect(rejected).toEqual([{ line: 4, reason: 'measuredAt names no time zone: "2026-06-01T10:20:00"' }]);
+  });
+
+  test('does not let a time that the clocks skipped take the place of a real one', () => {
+    const { readings, rejected } = read('measuredAt,grossKg\n2026-03-29 02:30,1\n2026-03-29 03:30,2', PARIS);
+    expect(readings.map(({ sent }) => sent)).toEqual([
+      { measuredAt: '2026-03-29T01:30:00.000Z', grossKg: '2' },
+    ]);
+    expect(rejected).toEqual([{ line: 2, reason: expect.stringContaining('skipped by a clock change') }]);
+  });
+
   test('is read, or refused with a message, however it is damaged', () => {
     const damage = fc.string({ unit: fc.constantFrom(...'",;\t\r\n0-:TZé'), maxLength: 6 });
     fc.assert(

@@ -54,11 +54,11 @@ export function readRecording(file: Buffer, options: TimeOptions = {}): Recordin
   const readings: RecordedReading[] = [];
   rows.forEach(({ line, cells }, index) => {
     const at = times[index];
-    if (at != null) readings.push({ line, at, sent: toSent(cells, at) });
+    if (typeof at === 'number') readings.push({ line, at, sent: toSent(cells, at) });
     else
       rejected.push({
         line,
-        reason: `measuredAt is not a time: ${JSON.stringify(cells.measuredAt?.slice(0, 40))}`,
+        reason: `measuredAt ${at}: ${JSON.stringify(cells.measuredAt?.slice(0, 40))}`,
       });
   });
   const faultyValues = findFaultyValues(readings);

@@ -15,45 +15,63 @@ export interface TimeOptions {
 // A bare `12:00` or `2026` is valid ISO 8601 too, but no time of a reading.
 const STARTS_WITH_DAY = /^\d{4}-\d\d-\d\d/;
 
-/** One instant; two in the hour that a clock change repeats; none if the text is no time. */
-function possibleInstants({ line, cells }: Row, { timeZone, timeFormat }: TimeOptions): number[] {
-  const text = cells.measuredAt ?? '';
+const NO_TIME = 'is not a time';
+const NO_ZONE = 'names no time zone';
+
+/** One instant, or two in the hour that a clock change repeats, or why there is none. */
+function possibleInstants(text: string, { timeZone, timeFormat }: TimeOptions): number[] | string {
   const instant = parseInstant(text);
   if (instant !== null) return [instant];
-  if (!timeFormat && !STARTS_WITH_DAY.test(text)) return [];
+  if (!timeFormat && !STARTS_WITH_DAY.test(text)) return NO_TIME;
 
-  const options = { zone: timeZone ?? 'system', setZone: true, locale: 'en' };
-  const time = timeFormat
-    ? DateTime.fromFormat(text, timeFormat, options)
-    : DateTime.fromISO(text.replace(' ', 'T'), options);
-  if (!time.isValid) return [];
-  if (time.zone.type === 'system') {
-    throw new InputError(
-      `Line ${line}: "${text}" names no time zone. Give the file's zone, like --time-zone Europe/Paris or --time-zone UTC.`,
-    );
-  }
+  const readIn = (zone: string): DateTime => {
+    const options = { zone, setZone: true, locale: 'en' };
+    return timeFormat
+      ? DateTime.fromFormat(text, timeFormat, options)
+      : DateTime.fromISO(text.replace(' ', 'T'), options);
+  };
+  const time = readIn(timeZone ?? 'system');
+  if (!time.isValid) return NO_TIME;
+  if (time.zone.type === 'system') return NO_ZONE;
+  // Luxon moves a skipped time an hour on, where it would take the place of a real reading.
+  if (time.hour !== readIn('utc').hour) return `is skipped by a clock change in ${timeZone}`;
   return time.getPossibleOffsets().map((possible) => possible.toMillis());
 }
 
-/** Each row's instant, or null. In a repeated hour, the order of the rows tells the first pass from the second. */
-export function readTimes(rows: readonly Row[], options: TimeOptions): (number | null)[] {
-  const possible = rows.map((row) => possibleInstants(row, options));
-  const readable = possible.flat();
-  if (rows[0] && readable.length === 0) {
-    const expected = options.timeFormat ?? '2026-06-01T12:00:00Z';
+/** Refuses a file that needs an option, as opposed to one with some bad rows. */
+function checkOptionsSuffice(
+  rows: readonly Row[],
+  possible: (number[] | string)[],
+  { timeFormat }: TimeOptions,
+): void {
+  const readable = possible.filter((instants) => Array.isArray(instants)).length;
+  const zoneless = rows.filter((_, index) => possible[index] === NO_ZONE);
+  if (zoneless[0] && zoneless.length > readable) {
     throw new InputError(
-      `No time in the file is written like ${expected}; line ${rows[0].line} has "${rows[0].cells.measuredAt}". ` +
+      `Line ${zoneless[0].line}: "${zoneless[0].cells.measuredAt}" ${NO_ZONE}. Give the file's zone, like --time-zone Europe/Paris or --time-zone UTC.`,
+    );
+  }
+  if (rows[0] && possible.every((instants) => instants === NO_TIME)) {
+    throw new InputError(
+      `No time in the file is written like ${timeFormat ?? '2026-06-01T12:00:00Z'}; line ${rows[0].line} has "${rows[0].cells.measuredAt}". ` +
         'Say how they are written, like --time-format "dd.MM.yyyy HH:mm".',
     );
   }
+}
 
+/** Each row's instant, or why it has none. In a repeated hour, the order of the rows tells the two passes apart. */
+export function readTimes(rows: readonly Row[], options: TimeOptions): (number | string)[] {
+  const possible = rows.map(({ cells }) => possibleInstants(cells.measuredAt ?? '', options));
+  checkOptionsSuffice(rows, possible, options);
+
+  const readable = possible.filter((instants) => Array.isArray(instants)).flat();
   const direction = (readable[0] ?? 0) <= (readable.at(-1) ?? 0) ? 1 : -1;
   let previous = -direction * Infinity;
   return possible.map((instants) => {
+    if (typeof instants === 'string') return instants;
     const inFileOrder = instants.toSorted((a, b) => direction * (a - b));
-    const at =
-      inFileOrder.find((instant) => direction * (instant - previous) > 0) ?? inFileOrder.at(-1) ?? null;
-    previous = at ?? previous;
-    return at;
+    previous =
+      inFileOrder.find((instant) => direction * (instant - previous) > 0) ?? inFileOrder.at(-1) ?? previous;
+    return previous;
   });
 }
