@@ -32,6 +32,10 @@ export async function callServer(
   serverUrl: string,
   { method, path, bearer, body }: ApiCall,
 ): Promise<unknown> {
+  // Also for a reply that breaks off, or a web page in place of the API.
+  const noAnswer = (): never => {
+    throw new ServerError(`No answer from the API at ${serverUrl}. Is the server running there?`, null);
+  };
   const response = await fetch(`${serverUrl}${path}`, {
     method,
     headers: {
@@ -40,10 +44,9 @@ export async function callServer(
     },
     body: JSON.stringify(body),
     signal: AbortSignal.timeout(TIMEOUT_MS),
-  }).catch(() => {
-    throw new ServerError(`No answer from ${serverUrl}. Is the server running there?`, null);
-  });
-  const reply: unknown = await response.json().catch(() => null);
+  }).catch(noAnswer);
+  const reply: unknown =
+    response.status === 204 ? null : await response.json().catch(response.ok ? noAnswer : () => null);
   if (response.ok) return reply;
   const reason = errorSchema.safeParse(reply).data?.message ?? response.statusText;
   throw new ServerError(`${method} ${path} was refused (${response.status}): ${reason}`, response.status);

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@beehive/core/time';
 import { httpClient, startTestServer, type TestServer } from '@beehive/server/testing/testServer';
@@ -54,6 +54,20 @@ test('what an outage or a refusal held up is sent afterwards', async () => {
   await expect(modem.report()).rejects.toMatchObject({ status: 401 });
   uplink.deviceKey = deviceKey;
   expect(await modem.report()).toMatchObject({ stored: 19, duplicates: 0 });
+});
+
+test('a reply that breaks off counts as none, and the readings wait', async () => {
+  const { modem, uplink } = await install();
+  const broken = createServer((_request, response) => response.end('{"stored":'));
+  await once(broken.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void broken.close());
+  uplink.serverUrl = `http://127.0.0.1:${broken.address().port}`;
+  await expect(modem.report()).rejects.toMatchObject({
+    status: null,
+    message: expect.stringMatching(/^No answer/),
+  });
+  uplink.serverUrl = server.url;
+  expect(await modem.report()).toMatchObject({ stored: 1 });
 });
 
 test('a theft sounds the siren until the owner silences it', async () => {

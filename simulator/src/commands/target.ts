@@ -55,7 +55,7 @@ function parseTimeZone(text: string): string {
 }
 
 export function withTargetOptions(command: Command): Command {
-  const localServer = `http://127.0.0.1:${process.env.PORT ?? 3000}`;
+  const localServer = `http://127.0.0.1:${process.env.PORT?.trim() || 3000}`;
   return command
     .option('--server <url>', 'the server', parseServer, localServer)
     .option('--email <address>', 'sign in with this address; asks for the mailed code')
