@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { startServer } from '@beehive/server/server';
@@ -59,6 +60,7 @@ export async function startDemo({ environment, swarmAt, reportEveryMs }: DemoOpt
       await Promise.all(reporting);
       await server.close();
       world.close();
+      await rm(settings.mailDir, { recursive: true, force: true });
     },
   };
 }
