@@ -6,6 +6,8 @@ import { decodeMessage, encodeMessage, type Message } from './message';
 const HEADER_BYTES = 2;
 const ENDS_MESSAGE = 0x80;
 const FRAME_NUMBERS = 0x80;
+/** The longest value that GATT allows. Android 14 agrees to an MTU of 517, and then drops a longer one. */
+const MAX_FRAME_BYTES = 512;
 /** More than the worst block takes. */
 const MAX_MESSAGE_BYTES = 12_288;
 
@@ -15,7 +17,7 @@ export function* toFrames(
   messages: Iterable<Message>,
   mtu: number,
 ): Generator<Uint8Array> {
-  const room = mtu - ATT_HEADER_BYTES - HEADER_BYTES;
+  const room = Math.min(mtu - ATT_HEADER_BYTES, MAX_FRAME_BYTES) - HEADER_BYTES;
   let number = 0;
   for (const message of messages) {
     const sealed = seal(encodeMessage(message), request);

@@ -5,6 +5,8 @@ import { seal } from '../../src/bluetooth/checksum';
 import { ReplyReader, toFrames } from '../../src/bluetooth/frames';
 import { decodeMessage, encodeMessage, type Message } from '../../src/bluetooth/message';
 import { decodeRequest, encodeRequest } from '../../src/bluetooth/request';
+import { checkReadings } from '../../src/reading';
+import { toSentReading } from '../../src/sentReading';
 
 const seeded = { seed: 20260610, numRuns: 300 };
 const INT32 = { min: -(2 ** 31), max: 2 ** 31 - 1 };
@@ -49,10 +51,47 @@ test('any readings, however wild, come back exactly at any MTU', () => {
   fc.assert(
     fc.property(block(128), fc.integer({ min: 23, max: 517 }), (message, mtu) => {
       const frames = [...toFrames(request, [message], mtu)];
-      expect(Math.max(...frames.map(({ length }) => length))).toBeLessThanOrEqual(mtu - 3);
+      expect(Math.max(...frames.map(({ length }) => length))).toBeLessThanOrEqual(Math.min(mtu - 3, 512));
       expect(receive(frames)).toEqual([message]);
     }),
     { ...seeded, numRuns: 100 },
+  );
+});
+
+test('at the MTU of 517 that Android 14 asks for, a frame has 512 bytes', () => {
+  const [message] = fc.sample(block(128), seeded).filter((sample) => encodeMessage(sample).length > 1000);
+  expect([...toFrames(request, [message], 517)][0]).toHaveLength(512);
+});
+
+test('every reading that the server takes by GSM in whole seconds is the same by Bluetooth', () => {
+  const now = Date.UTC(2098, 0, 1);
+  const anyIn = (min: number, max: number) =>
+    fc.oneof(
+      fc.constantFrom(min, max, 0, -0),
+      fc.double({ min, max, noNaN: true }),
+      fc.nat(1e9).map((part) => min + ((max - min) * part) / 1e9),
+    );
+  const sent = fc.record({
+    measuredAt: fc
+      .integer({ min: 0, max: (now - Date.UTC(2015, 0, 1)) / 1000 })
+      .map((secondsAgo) => new Date(now - secondsAgo * 1000).toISOString()),
+    grossKg: anyIn(-50, 1000),
+    tempInC: fc.option(anyIn(-60, 84.99)),
+    tempOutC: fc.option(anyIn(-127, 85)),
+    humidityPct: fc.option(anyIn(0, 100)),
+    batteryPct: fc.option(anyIn(0, 100)),
+    signalDbm: fc.option(anyIn(-150, -1)),
+    lat: fc.option(anyIn(-90, 90)),
+    lon: fc.option(anyIn(-180, 180)),
+  });
+  fc.assert(
+    fc.property(fc.array(sent, { minLength: 1 }), (byGsm) => {
+      const { accepted } = checkReadings(byGsm, now);
+      const [came] = receive([...toFrames(request, [{ kind: 'block', from: 7, readings: accepted }], 23)]);
+      const byBluetooth = came.kind === 'block' ? came.readings.map(toSentReading) : [];
+      expect(checkReadings(byBluetooth, now).accepted).toEqual(accepted);
+    }),
+    seeded,
   );
 });
 
