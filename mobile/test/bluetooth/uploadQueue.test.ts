@@ -7,6 +7,7 @@ import { checkReadings } from '@beehive/core/reading';
 import { MINUTE_MS } from '@beehive/core/time';
 import { SimulatedScale } from '@beehive/simulator/scale';
 import 'App/Queries/uploads';
+import type { ReadingSink } from 'App/Services/Bluetooth/HistoryDownload';
 import { UploadQueue } from 'App/Services/Uploads/UploadQueue';
 import { http } from 'App/Services/http';
 import { endSession, startSession, useSession } from 'App/Services/session';
@@ -75,6 +76,11 @@ const waiting = (queue: UploadQueue) =>
   queue.store.getState().chunks.reduce((sum, { count }) => sum + count, 0);
 const onServer = (scaleId = 'hive') => [...(held[scaleId]?.values() ?? [])];
 
+const replaceInStorage = (method: 'getItem' | 'removeMany', stand: (key: any) => Promise<any>) =>
+  jest.spyOn(storage, method).mockImplementation(stand);
+
+afterEach(() => jest.restoreAllMocks());
+
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOW });
   stop?.();
@@ -131,6 +137,72 @@ test('a signal too weak for a whole month gets it through chunk by chunk, oldest
   await goOnline();
   await pass(2000);
   expect(onServer()).toEqual(month);
+});
+
+test('a signal that drops out under every large request still gets the month through', async () => {
+  await fill(await launch());
+  faultOf = ({ readings }) => {
+    if (readings.length <= 500) return undefined;
+    onlineManager.setOnline(false);
+    return 'no answer';
+  };
+  await goOnline();
+  await goOnline();
+  expect(onServer()).toEqual(month);
+});
+
+test('the pauses stay short while chunks get through, and the next month goes as one request again', async () => {
+  const queue = await launch();
+  await fill(queue);
+  faultOf = () => (calls.length % 2 === 1 ? 'no answer' : undefined);
+  await goOnline();
+  await pass(9 * 2000);
+  expect(onServer()).toEqual(month);
+
+  faultOf = () => undefined;
+  await fill(queue, 'next');
+  await queue.send();
+  expect(calls.at(-1).readings).toHaveLength(4320);
+});
+
+test('a chunk that storage cannot read blocks no other, and stays', async () => {
+  const queue = await launch();
+  await fill(queue);
+  const [{ key: broken }] = queue.store.getState().chunks;
+  const { getItem } = storage;
+  replaceInStorage('getItem', (key) => (key === broken ? Promise.reject(new Error('I/O')) : getItem(key)));
+  await goOnline();
+  expect(onServer()).toEqual(month.slice(500));
+  expect(await storage.getAllKeys()).toEqual([broken]);
+});
+
+test('a storage too full to delete from holds nothing up, and nothing is sent twice', async () => {
+  const queue = await launch();
+  await fill(queue);
+  await fill(queue, 'next');
+  replaceInStorage('removeMany', () => Promise.reject(new Error('database or disk is full')));
+  await goOnline();
+  await pass(60 * MINUTE_MS);
+  expect([onServer(), onServer('next'), calls.length, waiting(queue)]).toEqual([month, month, 2, 0]);
+});
+
+test("a visit's receipt counts an interrupted History whole, and the next visit's starts afresh", async () => {
+  const queue = await launch();
+  await goOnline();
+  const upload = async (sink: ReadingSink, from: number, to: number) => {
+    await sink.save(month.slice(from, to));
+    sink.flush();
+    await pass();
+    return queue.store.getState().receipts.hive;
+  };
+  const visit = queue.beginVisit('hive');
+  await upload(visit, 0, 300);
+  expect(await upload(visit, 300, 400)).toEqual({ stored: 400, duplicates: 0, rejected: 0 });
+  expect(await upload(queue.beginVisit('hive'), 0, 450)).toEqual({
+    stored: 50,
+    duplicates: 400,
+    rejected: 0,
+  });
 });
 
 test.each([400, 500])('a chunk that gets %i blocks no other, and stays', async (status) => {

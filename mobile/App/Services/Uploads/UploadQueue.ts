@@ -5,6 +5,7 @@ import { type StoreResult, storeResultSchema } from '@beehive/core/api/ingest';
 import type { Reading } from '@beehive/core/reading';
 import { MINUTE_MS, SECOND_MS } from '@beehive/core/time';
 import { ApiError } from 'App/Services/ApiError';
+import type { ReadingSink } from 'App/Services/Bluetooth/HistoryDownload';
 import { http } from 'App/Services/http';
 import { useSession } from 'App/Services/session';
 
@@ -15,7 +16,7 @@ const LAST_RETRY_MS = 5 * MINUTE_MS;
 const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
 /**
  * The server sends the alerts that hold at an upload's newest reading, so a usual month goes as one request. After a
- * failure chunks go singly, which suits a weak signal and singles out a bad one.
+ * failure chunks go singly until all are through, which suits a weak signal and singles out a bad one.
  */
 const CHUNKS_PER_REQUEST = 10;
 /** Statuses that the same chunk would get again. */
@@ -32,7 +33,7 @@ export interface QueueState {
   /** Keys of chunks that are kept but not sent again until the user says so, or the app restarts. */
   refused: readonly string[];
   activity: 'idle' | 'sending' | 'backing_off';
-  /** By scale: what the server made of the uploads since its queue was last empty. */
+  /** By scale: what the server made of the uploads since the last visit began. */
   receipts: Readonly<Record<string, Receipt>>;
 }
 
@@ -49,6 +50,9 @@ export class UploadQueue {
 
   private readonly userId: string;
   private readonly onDelivered: (scaleId: string) => void;
+  /** Keys of acknowledged chunks that a full storage would not delete. The next launch sends them once more. */
+  private readonly undeleted = new Set<string>();
+  private batchSize = CHUNKS_PER_REQUEST;
   private failedPasses = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -70,8 +74,21 @@ export class UploadQueue {
     };
   }
 
+  /** One receipt counts all of a visit's readings, also if History is interrupted and its first part goes ahead. */
+  beginVisit(scaleId: string): ReadingSink {
+    let hasSaved = false;
+    return {
+      save: (readings) => {
+        const isWaiting = this.store.getState().chunks.some((chunk) => chunk.scaleId === scaleId);
+        if (!hasSaved && !isWaiting) this.dismiss(scaleId);
+        hasSaved = true;
+        return this.add(scaleId, readings);
+      },
+      flush: () => void this.send(),
+    };
+  }
+
   async add(scaleId: string, readings: readonly Reading[]): Promise<void> {
-    if (!this.store.getState().chunks.some((chunk) => chunk.scaleId === scaleId)) this.dismiss(scaleId);
     await writeChunk(this.userId, scaleId, readings);
     await this.reload();
   }
@@ -105,7 +122,7 @@ export class UploadQueue {
   }
 
   private async reload(): Promise<void> {
-    const chunks = await listChunks(this.userId);
+    const chunks = (await listChunks(this.userId)).filter(({ key }) => !this.undeleted.has(key));
     const isKept = (key: string): boolean => chunks.some((chunk) => chunk.key === key);
     this.store.setState(({ refused }) => ({ chunks, refused: refused.filter(isKept) }));
   }
@@ -119,30 +136,37 @@ export class UploadQueue {
     await this.reload();
     const passedOver = new Set<string>();
     const delivered = new Set<string>();
-    let batchSize = this.failedPasses === 0 ? CHUNKS_PER_REQUEST : 1;
     try {
       for (;;) {
         const { chunks, refused } = this.store.getState();
         const due = chunks.filter(({ key }) => !refused.includes(key) && !passedOver.has(key));
         const [first] = due;
-        if (!first) return passedOver.size === 0;
+        if (!first) break;
+        if (!this.canSend()) return false;
 
-        const batch = due.filter(({ scaleId }) => scaleId === first.scaleId).slice(0, batchSize);
+        const batch = due.filter(({ scaleId }) => scaleId === first.scaleId).slice(0, this.batchSize);
         const outcome = await this.upload(first.scaleId, batch);
+        if (outcome === 'acknowledged') {
+          delivered.add(first.scaleId);
+          this.failedPasses = 0;
+          continue;
+        }
+        this.batchSize = 1;
         if (outcome === 'no_answer') return false;
-        if (outcome === 'acknowledged') delivered.add(first.scaleId);
-        else if (batch.length > 1) batchSize = 1;
-        else if (outcome === 'refused')
+        if (batch.length > 1) continue;
+        if (outcome === 'refused')
           this.store.setState((state) => ({ refused: [...state.refused, first.key] }));
         else passedOver.add(first.key);
       }
     } finally {
       for (const scaleId of delivered) this.onDelivered(scaleId);
     }
+    if (passedOver.size > 0) return false;
+    this.batchSize = CHUNKS_PER_REQUEST;
+    return true;
   }
 
   private async upload(scaleId: string, batch: readonly Chunk[]): Promise<Outcome> {
-    if (!this.canSend()) return 'no_answer';
     const contents = await Promise.all(batch.map(readChunk));
     if (contents.includes(null)) return 'refused';
     // Checked again with nothing awaited before the call takes its token: the account may have changed meanwhile.
@@ -157,7 +181,7 @@ export class UploadQueue {
       const status = error instanceof ApiError ? error.status : 0;
       return REFUSALS.includes(status) ? 'refused' : status >= 500 ? 'server_error' : 'no_answer';
     }
-    await removeChunks(batch);
+    await removeChunks(batch).catch(() => batch.forEach(({ key }) => this.undeleted.add(key)));
     this.note(scaleId, result);
     await this.reload();
     return 'acknowledged';

@@ -39,11 +39,10 @@ export async function listChunks(userId: string): Promise<Chunk[]> {
   return chunks.filter((chunk) => chunk.userId === userId).sort((a, b) => a.firstAt - b.firstAt);
 }
 
-/** Null for a chunk that is damaged or was written by a newer release. */
+/** Null for a chunk that cannot be read, is damaged or was written by a newer release. */
 export async function readChunk({ key }: Chunk): Promise<StoredReading[] | null> {
-  const text = await storage.getItem(key);
   try {
-    return storedSchema.parse(JSON.parse(text ?? '')).readings;
+    return storedSchema.parse(JSON.parse((await storage.getItem(key)) ?? '')).readings;
   } catch {
     return null;
   }
