@@ -294,4 +294,28 @@ describe('history', () => {
     expect(state().history.isUnsaved).toBe(false);
     expect(saved).toEqual(scale.memory());
   });
+
+  test('that could not be stored gets a last try on leaving', async () => {
+    const scale = await connectTo(makeScale());
+    sink.save.mockRejectedValue(new Error('database or disk is full'));
+    session.fetchHistory();
+    await historyEnds();
+    sink.save.mockImplementation(async (readings) => void saved.push(...readings));
+    session.disconnect();
+    await pass(0);
+    expect(saved).toEqual(scale.memory());
+  });
+
+  test.each([
+    ['the last hour', 4314, 4320],
+    ['most of the month', 1, 4000],
+  ])('draws the dated readings where the clock was unset for %s', async (_span, from, to) => {
+    const scale = await connectTo(makeScale());
+    const taken = scale
+      .memory()
+      .map((reading, index) => (index >= from && index < to ? { ...reading, at: index * 1000 } : reading));
+    jest.spyOn(scale, 'memory').mockReturnValue(taken);
+    session.fetchHistory();
+    expect((await historyEnds()).chart).toEqual([...taken.slice(0, from), ...taken.slice(to)]);
+  });
 });

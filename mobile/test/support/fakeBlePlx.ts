@@ -68,10 +68,12 @@ export function placeNearby(scale: SimulatedScale, names: Partial<NearbyScale> =
 export function setRadioState(state: string) {
   air.state = state;
   DeviceEventEmitter.emit('StateChangeEvent', state);
-  if (state !== 'PoweredOn') disconnect({ errorCode: 102 });
+  if (state !== 'PoweredOn') disconnect({ errorCode: Platform.OS === 'ios' ? 102 : 201 });
 }
 
 const rejection = (error: NativeError) => new Error(JSON.stringify(error));
+/** Starting a scan never rejects on either platform. */
+const failScan = (error: NativeError) => DeviceEventEmitter.emit('ScanEvent', [JSON.stringify(error), null]);
 const later = () => new Promise((resolve) => setTimeout(resolve, NATIVE_DELAY_MS));
 const deviceOf = ({ id, name }: NearbyScale) => ({ id, name, localName: null, mtu: 23 });
 
@@ -82,7 +84,9 @@ export function disconnect(error: NativeError | null = { errorCode: 201, android
   air.connection = null;
   connection.link?.close();
   connection.monitor?.end(error ?? { errorCode: 201 });
-  DeviceEventEmitter.emit('DisconnectionEvent', [error && JSON.stringify(error), deviceOf(connection.scale)]);
+  // Android's event never says why.
+  const cause = Platform.OS === 'ios' && error ? JSON.stringify(error) : null;
+  DeviceEventEmitter.emit('DisconnectionEvent', [cause, deviceOf(connection.scale)]);
 }
 
 function connected(id: string) {
@@ -102,7 +106,7 @@ const methods: Record<string, (...args: any[]) => unknown> = {
   connectedDevices: () => (air.connection ? [deviceOf(air.connection.scale)] : []),
   isDeviceConnected: (id) => air.connection?.scale.id === id,
   startDeviceScan(services) {
-    if (air.state !== 'PoweredOn') throw rejection({ errorCode: 102 });
+    if (air.state !== 'PoweredOn') return failScan({ errorCode: 102 });
     air.scan = setInterval(() => {
       const advertising = air.nearby.filter((scale) => scale !== air.connection?.scale);
       for (const { peripheral, ...device } of services.includes(SERVICE_UUID) ? advertising : []) {
@@ -188,6 +192,7 @@ for (const [name, method] of Object.entries(methods)) {
     const fault = air.faults[name]?.shift();
     await later();
     if (fault === 'hang') await new Promise(() => undefined);
+    else if (fault && name === 'startDeviceScan') return failScan(fault);
     else if (fault) throw rejection(fault);
     return method(...args);
   };

@@ -7,7 +7,6 @@ import { DAY_MS } from '@beehive/core/time';
 import { CHUNK_READINGS } from 'App/Services/Uploads/chunkStore';
 
 const REPORT_EVERY_MS = 150;
-/** Readings further than this from the last one were stamped by an unset clock, and would stretch the chart. */
 const CHART_SPAN_MS = 40 * DAY_MS;
 
 export interface HistoryState {
@@ -27,6 +26,15 @@ export interface ReadingSink {
   save(readings: readonly Reading[]): Promise<void>;
   /** No more is coming for now. */
   flush(): void;
+}
+
+/** Oldest first. Readings far from the one nearest to now were stamped by an unset clock, and would stretch the chart. */
+function toChart(readings: readonly Reading[], now: number): Reading[] {
+  const nearest = readings.reduce(
+    (best, { at }) => (Math.abs(at - now) < Math.abs(best - now) ? at : best),
+    Infinity,
+  );
+  return readings.filter(({ at }) => Math.abs(at - nearest) < CHART_SPAN_MS).sort((a, b) => a.at - b.at);
 }
 
 /** One scale's history, across interruptions. It saves as it goes, so that a killed app keeps what had come. */
@@ -66,11 +74,7 @@ export class HistoryDownload {
   }
 
   stop(status: 'whole' | Failure): void {
-    const lastAt = this.shown[this.shown.length - 1]?.at ?? 0;
-    const chart = this.shown
-      .filter(({ at }) => Math.abs(at - lastAt) < CHART_SPAN_MS)
-      .sort((a, b) => a.at - b.at);
-    this.report({ status, chart });
+    this.report({ status, chart: toChart(this.shown, Date.now()) });
     this.saveAll();
   }
 

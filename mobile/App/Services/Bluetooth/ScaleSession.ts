@@ -127,6 +127,7 @@ export class ScaleSession {
     this.client = null;
     this.store.setState({ asking: null });
     this.continueHistory();
+    if (this.store.getState().history?.isUnsaved) this.saveHistory();
   }
 
   /** Picks up a download that gave way to another request, or stops it if the link has gone. */
