@@ -10,6 +10,7 @@ import { startTestServer, type TestUser } from '@beehive/server/testing/testServ
 import { DEMO_PORTAL_DIR } from './support/buildPortal';
 import { accessibilityFaults, openPortal, press, see, seeValue } from './support/portal';
 import { serverForFile } from './support/server';
+import { confirm, signInOnScreen } from './support/steps';
 
 const server = await serverForFile({ portalDir: DEMO_PORTAL_DIR, now: '2026-06-10T12:00:01Z' });
 
@@ -106,6 +107,35 @@ test('readings of a scale that was removed meanwhile stay until they are discard
   await press(page, 'Discard');
   await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
   await refusal.waitFor({ state: 'hidden' });
+});
+
+test('My scales names each upload once the list is there, and one Done clears the receipts', async () => {
+  const { user, page } = await ownerAtTheHive('model.mtu = 247');
+  const second = await user.addScale({ name: 'Acacia slope' });
+  await page.route('**/backfill', (route) => route.fulfill({ status: 502 }));
+  await press(page, 'History 30 d');
+  await see(page, /4,320 readings are saved on this phone/);
+  await page.goto(`${server.url}/app${second.path}/bluetooth`);
+  await press(page, 'History 30 d');
+  await see(page, /4,320 readings are saved on this phone/);
+
+  // Signing out empties the cache, and keeps the queue.
+  await page.goto(`${server.url}/app/profile`);
+  await press(page, 'Sign out');
+  await confirm(page, 'Sign out');
+  let release: () => void;
+  const held = new Promise<void>((resolve) => (release = resolve));
+  await page.route(`${server.url}/scales`, (route) => held.then(() => route.continue()));
+  await page.unroute('**/backfill');
+  await signInOnScreen(page, user.email);
+  await expect.poll(() => page.getByText('4,320 new, 0 already there').count(), { timeout: 40_000 }).toBe(2);
+  expect(await page.innerText('body')).not.toContain('removed');
+
+  release();
+  const title = await see(page, 'Bluetooth upload: Acacia slope');
+  await press(page, 'Done');
+  await title.waitFor({ state: 'hidden' });
+  expect(await page.innerText('body')).not.toContain('already there');
 });
 
 test('the real portal says that Bluetooth needs the phone app, and holds no simulator', async () => {

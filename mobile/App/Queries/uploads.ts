@@ -32,7 +32,7 @@ export interface ScaleUploads {
   activity: QueueState['activity'];
 }
 
-/** One entry for each scale with readings on the phone, or with a receipt that has not been dismissed. */
+/** One entry for each scale with readings on the phone, and then for each with only a receipt. */
 export function useUploads(): ScaleUploads[] {
   const { chunks, refused, receipts, activity } = useStore(useUploadQueue().store);
   const readingsIn = (some: Chunk[]): number => some.reduce((sum, { count }) => sum + count, 0);
