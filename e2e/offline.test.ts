@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 
 import { DAY_MS, MINUTE_MS } from '@beehive/core/time';
+import { shareWith } from '@beehive/server/testing/sharing';
 
 import { accessibilityFaults, openPortal, openTab, press, see, seeValue } from './support/portal';
 import { serverForFile } from './support/server';
@@ -120,6 +121,44 @@ test('a scale that the user no longer has leaves the cache with all its answers'
   await see(page, 'No scales yet');
   await saved(page).not.toContain(scale.id);
 });
+
+test("a revoked scale's alerts leave the account's saved history, and the others stay", async () => {
+  const [owner, user] = [await server.signIn(), await server.signIn()];
+  const [shared, own] = [await owner.addScale({ name: 'Club apiary' }), await user.addScale()];
+  await shareWith(owner, shared, user);
+  for (const scale of [shared, own]) await scale.report([{ grossKg: 40, batteryPct: 15 }]);
+  const page = await openPortal(server, { user, path: '/alerts' });
+  await saved(page).toMatch(/scaleName\W+Club apiary/);
+
+  await page.goto('about:blank');
+  await owner.delete(`/shares/${(await owner.get(`${shared.path}/shares`)).body.viewers[0].id}`);
+  await page.goto(`${server.url}/app/scales`);
+
+  await saved(page).not.toMatch(new RegExp(`${shared.id}|Club apiary`));
+  await press(page, 'Alerts');
+  await see(page, /^The battery of Linden meadow is at 15%/);
+});
+
+test.each(['stays open', 'is restarted'])(
+  'a sign-out with no network reaches the server later, when the app %s',
+  async (meanwhile) => {
+    const { user, page } = await openWithScale({ serviceWorkers: 'allow' });
+    await restartOffline(page);
+    await openMenuItem(page, 'Profile');
+    await press(page, 'Sign out');
+    await confirm(page, 'Sign out');
+    await field(page, 'E-mail address').waitFor();
+    if (meanwhile === 'is restarted') await page.reload();
+    await field(page, 'E-mail address').waitFor();
+    expect((await user.get('/me')).status).toBe(200);
+
+    await page.context().setOffline(false);
+    await nextPoll(page);
+
+    await saved(page).not.toContain(user.token);
+    expect((await user.get('/me')).status).toBe(401);
+  },
+);
 
 test('Week and the last chart open with no network', async () => {
   const { page } = await openWithScale({ serviceWorkers: 'allow' });

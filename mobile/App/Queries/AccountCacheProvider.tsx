@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { watchConnectivity } from 'App/Services/connectivity';
 import { restoreSession, useSession } from 'App/Services/session';
+import { resumeSignOuts } from 'App/Services/signOut';
 
 import { queryClient } from './client';
 import { keepCacheSaved, restoreSavedCache } from './savedCache';
@@ -17,6 +18,7 @@ export function AccountCacheProvider({ children }: { children: ReactNode }): Rea
     // Storage that can't be read costs a sign-in or a fetch, and must not keep the app from opening.
     const open = (): void => setIsReady(true);
     restoreSession().then(restoreSavedCache).then(open, open);
+    resumeSignOuts().catch(() => undefined);
   }, []);
   useEffect(() => (isReady && userId ? keepCacheSaved() : undefined), [isReady, userId]);
   useEffect(() => (serverUrl ? watchConnectivity(serverUrl) : undefined), [serverUrl]);

@@ -61,9 +61,3 @@ export function useChangeLanguage(): UseMutationResult<Account, Error, Language>
 export function useDeleteAccount(): UseMutationResult<unknown, Error, void> {
   return useMutation({ mutationFn: () => http.delete('/me'), onSuccess: () => endSession('deleted') });
 }
-
-/** Doesn't wait for the server, so that it works offline too. */
-export async function signOut(): Promise<void> {
-  http.post('/auth/sign-out', {}).catch(() => undefined);
-  await endSession('requested');
-}

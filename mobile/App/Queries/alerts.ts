@@ -40,6 +40,16 @@ export async function refreshAlerts(): Promise<void> {
   ]);
 }
 
+/** Forgets the account's history if it names a scale outside `scaleIds`. Its pages can't be trimmed in place. */
+export function dropForeignAlerts(scaleIds: Set<unknown>): void {
+  void queryClient.resetQueries({
+    queryKey: [HISTORY],
+    predicate: ({ state: { data } }) =>
+      data !== undefined &&
+      flatten(data as InfiniteData<Alert[]>).some(({ scaleId }) => !scaleIds.has(scaleId)),
+  });
+}
+
 /** Starts "Working on the hives" with `true`, and ends it with `false`. */
 export function useWorkPause(scaleId: string): UseMutationResult<unknown, Error, boolean> {
   return useMutation({

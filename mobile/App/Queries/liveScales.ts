@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 import type { Scale } from '@beehive/core/api/scale';
 import { SECOND_MS } from '@beehive/core/time';
 
+import { dropForeignAlerts } from './alerts';
 import { queryClient } from './client';
 import { scalesQuery } from './scales';
 
@@ -13,6 +14,7 @@ const POLL_MS = 15 * SECOND_MS;
 function followList(before: Scale[], after: Scale[]): void {
   const ids = new Set<unknown>(after.map(({ id }) => id));
   queryClient.removeQueries({ queryKey: ['scale'], predicate: ({ queryKey }) => !ids.has(queryKey[1]) });
+  dropForeignAlerts(ids);
 
   // react-query keeps the very same object for a scale that has not changed.
   const unchanged = new Set(before);

@@ -7,6 +7,7 @@ import { ActionButton } from 'App/Components/ActionButton';
 import { Stack } from 'App/Components/Layout';
 import { ListPage } from 'App/Components/Page';
 import { SectionLabel } from 'App/Components/Panel';
+import { RefreshFailure } from 'App/Components/RefreshFailure';
 import { EmptyState, ErrorNote, QueryState } from 'App/Components/States';
 import { useNow } from 'App/Hooks/useNow';
 import { useOnline } from 'App/Hooks/useOnline';
@@ -34,8 +35,7 @@ export function AlertsScreen({ navigation, route }: ScreenProps<'Alerts'>): Reac
   const scales = useScales().data;
 
   const scaleById = new Map(scales?.map((scale) => [scale.id, scale]));
-  // A saved history may still name a scale that is no longer shared.
-  const alerts = query.data?.filter((alert) => !scales || scaleById.has(alert.scaleId)) ?? [];
+  const alerts = query.data ?? [];
   const open = alerts.flatMap((alert) => {
     const scale = scaleById.get(alert.scaleId);
     const isOpen =
@@ -48,6 +48,7 @@ export function AlertsScreen({ navigation, route }: ScreenProps<'Alerts'>): Reac
   const header = (
     <Stack>
       <PermissionNotice brief />
+      <RefreshFailure query={query} />
       {scaleName ? <SectionLabel>{scaleName}</SectionLabel> : null}
       {open.map((card) => (
         <OpenAlertCard key={card.alert.id} {...card} now={now} />

@@ -13,7 +13,8 @@ import { Text } from 'App/Components/Text';
 import { TextField } from 'App/Components/TextField';
 import { useOnline } from 'App/Hooks/useOnline';
 import { errorText } from 'App/Locales/errorText';
-import { signOut, useAccount, useChangeLanguage, useDeleteAccount } from 'App/Queries/account';
+import { useAccount, useChangeLanguage, useDeleteAccount } from 'App/Queries/account';
+import { signOut } from 'App/Services/signOut';
 
 const DELETE_WORD = 'DELETE';
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
