@@ -139,6 +139,11 @@ test('removes the scale only after a confirmation', async () => {
   await confirm(page, 'Cancel');
   expect((await user.get(scale.path)).status).toBe(200);
 
+  await page.route(server.url + scale.path, (route) => route.abort(), { times: 1 });
+  await press(page, 'Remove scale');
+  await confirm(page, 'Remove scale');
+  await see(page, /^The server can't be reached/);
+
   await press(page, 'Remove scale');
   await confirm(page, 'Remove scale');
   await see(page, 'My scales');

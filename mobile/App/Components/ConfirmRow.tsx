@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ConfirmDialog, type ConfirmDialogProps } from './Dialog';
 import { Row, type RowProps } from './Row';
+import { ErrorNote } from './States';
 
 interface ConfirmRowProps extends Pick<RowProps, 'icon' | 'title' | 'disabled'> {
   action: UseMutationResult<unknown, Error, void>;
@@ -13,7 +14,7 @@ interface ConfirmRowProps extends Pick<RowProps, 'icon' | 'title' | 'disabled'> 
   onOpen?: () => void;
 }
 
-/** A row whose action runs only after a confirmation, and whose failure shows in the dialog. */
+/** A row whose action runs only after a confirmation, and may close the screen. */
 export function ConfirmRow({ action, dialog, onOpen, ...row }: ConfirmRowProps): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
 
@@ -22,18 +23,21 @@ export function ConfirmRow({ action, dialog, onOpen, ...row }: ConfirmRowProps):
     onOpen?.();
     setIsAsking(true);
   };
-  const close = (): void => setIsAsking(false);
+  const run = (): void => {
+    setIsAsking(false);
+    action.mutate();
+  };
 
   return (
     <>
+      <ErrorNote error={action.error} />
       <Row {...row} tone={dialog.danger ? 'danger' : 'text'} busy={action.isPending} onPress={ask} />
       <ConfirmDialog
         {...dialog}
+        closesFirst
         visible={isAsking}
-        busy={action.isPending}
-        error={action.error}
-        onConfirm={() => action.mutate(undefined, { onSuccess: close })}
-        onCancel={close}
+        onConfirm={run}
+        onCancel={() => setIsAsking(false)}
       />
     </>
   );

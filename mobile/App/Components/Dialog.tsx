@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
@@ -17,10 +17,14 @@ interface DialogProps {
   visible: boolean;
   title: string;
   onClose: () => void;
+  /** It has left the screen. */
+  onGone?: () => void;
   children: ReactNode;
 }
 
 const CENTRED = { flex: 1, justifyContent: 'center' } as const;
+// On iOS the native modal is still up when the library has finished hiding it.
+const GONE_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 const Sheet = styled.View`
   flex-shrink: 1;
@@ -35,7 +39,7 @@ const Sheet = styled.View`
   background-color: ${color('page')};
 `;
 
-export function Dialog({ visible, title, onClose, children }: DialogProps): ReactElement {
+export function Dialog({ visible, title, onClose, onGone, children }: DialogProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
 
   return (
@@ -49,6 +53,7 @@ export function Dialog({ visible, title, onClose, children }: DialogProps): Reac
       backdropTransitionOutTiming={1}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
+      {...(onGone && { [GONE_EVENT]: onGone })}
       style={{ marginVertical: 0, paddingTop: top + space.m, paddingBottom: bottom + space.m }}
     >
       {/* The modal's own way around the keyboard works only on iOS. */}
@@ -72,6 +77,8 @@ export interface ConfirmDialogProps {
   cancelLabel?: string;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Holds `onConfirm` until the dialog has gone. iOS can freeze when a screen or row closes under its dialog. */
+  closesFirst?: boolean;
   danger?: boolean;
   busy?: boolean;
   confirmDisabled?: boolean;
@@ -82,9 +89,20 @@ export interface ConfirmDialogProps {
 
 export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
+  const [isConfirmed, setIsConfirmed] = useState(false);
+
+  const finish = (): void => {
+    setIsConfirmed(false);
+    if (isConfirmed) props.onConfirm();
+  };
 
   return (
-    <Dialog visible={props.visible} title={props.title} onClose={props.onCancel}>
+    <Dialog
+      visible={props.visible && !isConfirmed}
+      title={props.title}
+      onClose={props.onCancel}
+      onGone={finish}
+    >
       <ScrollView keyboardShouldPersistTaps="handled">
         <Stack $gap="m">
           <Text>{props.message}</Text>
@@ -96,7 +114,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
               kind={props.danger ? 'danger' : 'primary'}
               busy={props.busy}
               disabled={props.confirmDisabled}
-              onPress={props.onConfirm}
+              onPress={props.closesFirst ? () => setIsConfirmed(true) : props.onConfirm}
             />
             <ActionButton
               label={props.cancelLabel ?? t('common.cancel')}

@@ -38,6 +38,7 @@ export function UnsavedGuard({ hasChanges }: { hasChanges: boolean }): ReactElem
       confirmLabel={t('unsaved.discard')}
       cancelLabel={t('unsaved.keep')}
       danger
+      closesFirst
       onConfirm={discard}
       onCancel={() => setLeaving(null)}
     />

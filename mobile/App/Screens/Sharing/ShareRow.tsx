@@ -39,7 +39,6 @@ export function ShareRow({
   const revoke = useRevokeShare(scaleId, shareId);
   const [isAsking, setIsAsking] = useState(false);
 
-  // The dialog closes first, as this row goes with the share, and iOS can leave a removed modal's backdrop up.
   const revokeNow = (): void => {
     setIsAsking(false);
     revoke.mutate();
@@ -70,6 +69,7 @@ export function ShareRow({
       <ConfirmDialog
         visible={isAsking}
         danger
+        closesFirst
         title={t('sharing.revokeTitle')}
         message={consequence}
         confirmLabel={t('sharing.revoke')}
