@@ -53,6 +53,33 @@ test('a new reading and its open alert appear without a tap', async () => {
   expect(await card(page, '41.8').first().innerText()).toContain('Sudden weight loss');
 });
 
+test('pulling the list down fetches at once, and a short or sideways drag does not', async () => {
+  const user = await server.signIn();
+  const scale = await user.addScale();
+  await scale.report([{ measuredAt: ago(5 * MINUTE_MS), grossKg: 44.8 }]);
+  const page = await openPortal(server, { user, hasTouch: true });
+  await see(page, '44.8');
+  const screen = await page.context().newCDPSession(page);
+  async function drag(right: number, down: number) {
+    const at = (share: number) => [{ x: 60 + right * share, y: 300 + down * share }];
+    await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) });
+    for (const share of [0.5, 1])
+      await screen.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(share) });
+    await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+  // With the page's clock stopped no poll comes due, so only a pull can fetch.
+  const nextFetch = () => page.waitForRequest(`${server.url}/scales`).then((request) => request.response());
+  await Promise.all([nextFetch(), page.clock.pauseAt(server.clock.now() + 5 * MINUTE_MS)]);
+  await scale.report([{ grossKg: 45.1 }]);
+
+  await drag(0, 60);
+  await drag(250, 150);
+  expect(await page.getByRole('progressbar').count()).toBe(0);
+  const [reply] = await Promise.all([nextFetch(), drag(0, 200)]);
+
+  expect(await reply.json()).toMatchObject([{ latest: { grossKg: 45.1 } }]);
+});
+
 test('Now shows zero as a value and a missing sensor as a dash', async () => {
   const user = await server.signIn();
   const scale = await user.addScale();

@@ -4,6 +4,8 @@ body,
   height: 100%;
   margin: 0;
   color-scheme: light dark;
+  /* A pull refreshes the figures, and must not also reload the page. */
+  overscroll-behavior-y: none;
 }
 
 #root {

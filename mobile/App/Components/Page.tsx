@@ -1,13 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, useContext, useState } from 'react';
-import {
-  FlatList,
-  type FlatListProps,
-  Platform,
-  RefreshControl,
-  type RefreshControlProps,
-  ScrollView,
-} from 'react-native';
+import { FlatList, type FlatListProps, Platform, type RefreshControlProps, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
 
@@ -17,6 +10,7 @@ import { color, space } from 'App/Theme';
 import { AboveKeyboard, FormScrollView } from './Keyboard';
 import { columnStyle } from './Layout';
 import { OfflineStrip } from './OfflineStrip';
+import { PullControl } from './PullControl';
 
 interface FrameProps {
   /** When this page's data was fetched, for the offline strip. The scale list's time by default. */
@@ -80,7 +74,7 @@ function usePullToRefresh(onRefresh: Refresh | undefined): ReactElement<RefreshC
 
   // Offline, the fetch waits for the connection, and the spinner must not wait with it.
   return (
-    <RefreshControl
+    <PullControl
       refreshing={isPulled && isOnline}
       onRefresh={pull}
       tintColor={colors.hive}
