@@ -51,7 +51,7 @@ test('the line breaks at a gap, and touching a marked alert reads its value', as
 
   const mark = await page.getByTestId('chart-mark').boundingBox();
   await page.mouse.click(mark.x + 2, mark.y);
-  await readout(page).toMatch(/Fri 5 Jun, 10:00 · Sudden weight loss\s+48\.5.kg/);
+  await readout(page).toMatch(/Fri 5 Jun, 10:00\s+48\.5.kg\s+Sudden weight loss/);
 
   await page.mouse.down();
   await page.mouse.move(385, mark.y, { steps: 5 });
@@ -75,7 +75,7 @@ test('past seven days minutes become hours, the screen says so, and a short dip 
   await page.getByLabel('Last day').fill('2026-06-05');
   await press(page, 'Show');
   await pick(page, 'Day');
-  await readout(page).toMatch(/5 Jun 2026[\s\S]*48\.5.kg to 57\.7.kg/);
+  await readout(page).toMatch(/5 Jun 2026 · mean of the day[\s\S]*48\.5.kg to 57\.7.kg\s+Sudden weight loss/);
 });
 
 test('an outside temperature of 0 is drawn, and a sensor that is missing says so', async () => {
@@ -85,6 +85,30 @@ test('an outside temperature of 0 is drawn, and a sensor that is missing says so
   expect(await page.getByTestId('chart-line').count()).toBe(2);
   await pick(page, 'Humidity');
   await see(page, 'Not measured in this range');
+});
+
+test('a reading and an alert from another year say which', async () => {
+  const keeper = await server.signIn();
+  const old = await keeper.addScale();
+  await old.report([
+    { measuredAt: '2025-12-31T22:00:00Z', grossKg: 45 },
+    { measuredAt: '2025-12-31T22:05:00Z', grossKg: 40 },
+  ]);
+  const page = await openPortal(server, { user: keeper, path: `${old.path}/now` });
+  await see(page, 'Linden meadow · 31 Dec 2025, 22:05');
+
+  await press(page, 'Alerts');
+  expect(await (await see(page, /from 45\.0 to 40\.0/)).innerText()).toMatch(/\n31 Dec 2025, 22:05$/);
+});
+
+test('each day of the log opens its own chart', async () => {
+  const page = await openPortal(server, { user, path: `${scale.path}/chart` });
+  for (const day of [5, 6]) {
+    await openTab(page, 'Week');
+    await page.getByTestId(`log:2026-06-0${day}`).click();
+    expect(await (await see(page, `${day - 1} Jun – ${day} Jun`)).count()).toBe(1);
+    await page.waitForURL('**/chart');
+  }
 });
 
 test('a scale that has never reported has no week and no chart', async () => {

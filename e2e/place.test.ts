@@ -37,6 +37,14 @@ test('the owner silences the alarm, and locks the new position only while its fi
   await seeValue(page, 'Distance from home', '0 m');
 });
 
+test('a siren that sounds on after the scale is back can still be silenced', async () => {
+  const { scale, page } = await openAt('settings', [47, 47.01, 47]);
+  await see(page, /^No alarm at present/);
+  await press(page, 'Silence alarm');
+  await see(page, /^Silenced/);
+  expect((await scale.report([])).body.commands).toEqual([{ type: 'silence_alarm' }]);
+});
+
 test("the forecast shows its days, the pin and the provider's credit", async () => {
   const { page } = await openAt('weather', [40]);
   await see(page, /^Showers · 12\.4.mm · Wind.31.km\/h$/);

@@ -9,9 +9,11 @@ export function useDaySpanText({ from, to }: DayRange, today: string): string {
   const { t } = useTranslation();
   const format = useFormat();
   const [fromYear, toYear, thisYear] = [from, to, today].map((day) => day.slice(0, 4));
+  const unbroken = (day: string, hasYear: boolean): string =>
+    format.day(day, hasYear ? 'date' : 'dayMonth').replaceAll(' ', '\u00a0');
 
   return t('history.daySpan', {
-    from: format.day(from, fromYear === toYear ? 'dayMonth' : 'date'),
-    to: format.day(to, fromYear === thisYear ? 'dayMonth' : 'date'),
+    from: unbroken(from, fromYear !== toYear),
+    to: unbroken(to, fromYear !== thisYear),
   });
 }

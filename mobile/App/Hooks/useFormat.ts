@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type DateStyle, type Formatter, formatterFor } from '@beehive/core/format';
+import { localDay } from '@beehive/core/localDay';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@beehive/core/time';
 import { currentLanguage } from 'App/Locales';
 
@@ -19,7 +20,9 @@ export interface AppFormatter extends Formatter {
   metres: UnitFormat;
   /** "6 min ago". Take `now` from `useNow`, so that the text keeps up. */
   ago(instant: string | number, now: number): string;
-  /** An instant on the phone's own clock. A scale's times use `localTime`. */
+  /** Day and time on a scale's clock, with the year unless it is the present one. */
+  scaleTime(instant: string | number, utcOffsetMin: number): string;
+  /** An instant on the phone's own clock. */
   phoneTime(instant: string | number, style: DateStyle): string;
 }
 
@@ -47,6 +50,13 @@ export function useFormat(): AppFormatter {
         if (age < HOUR_MS) return t('elapsed.minutes', { count: Math.floor(age / MINUTE_MS) });
         if (age < 2 * DAY_MS) return t('elapsed.hours', { count: Math.floor(age / HOUR_MS) });
         return t('elapsed.days', { count: Math.floor(age / DAY_MS) });
+      },
+      scaleTime: (instant, utcOffsetMin) => {
+        const write = (style: DateStyle): string => base.localTime(instant, utcOffsetMin, style);
+        const yearAt = (time: number): string => localDay(time, utcOffsetMin).slice(0, 4);
+        return yearAt(new Date(instant).getTime()) === yearAt(Date.now())
+          ? write('dateTime')
+          : t('history.dayAndTime', { day: write('date'), time: write('time') });
       },
       phoneTime: (instant, style) => base.localTime(instant, -new Date(instant).getTimezoneOffset(), style),
     };

@@ -1,5 +1,5 @@
 import type { Scale } from '@beehive/core/api/scale';
-import { MINUTE_MS } from '@beehive/core/time';
+import { localDay } from '@beehive/core/localDay';
 
 /** `old` figures are overdue on this phone. Only a list fetched after that shows that the scale is `silent`. */
 export type Freshness = 'current' | 'old' | 'silent';
@@ -15,5 +15,5 @@ export function isTodayOver(
   { today, utcOffsetMin }: Pick<Scale, 'today' | 'utcOffsetMin'>,
   now: number,
 ): boolean {
-  return new Date(now + utcOffsetMin * MINUTE_MS).toISOString().slice(0, 10) > today;
+  return localDay(now, utcOffsetMin) > today;
 }

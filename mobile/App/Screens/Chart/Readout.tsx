@@ -23,45 +23,53 @@ interface ReadoutProps {
   old: boolean;
 }
 
+const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true };
+
 /** The chosen point in figures, which also serve as the legend. Its height never changes, so the chart stays put. */
 export function Readout({ series, lines, index, tareKg, alert, old }: ReadoutProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const at = series.times[index] ?? 0;
-  const time = format.localTime(at, offsetIn(series, at), series.res === 'day' ? 'date' : 'dateTime');
+  const offset = offsetIn(series, at);
+  const time = series.res === 'day' ? format.localTime(at, offset, 'date') : format.scaleTime(at, offset);
 
-  const caption = ({ name, unit, values, lows, highs }: MetricLine): string => {
-    const [value, low, high] = [values[index], lows?.[index], highs?.[index]];
-    const parts = [
-      name === 'total' && value != null
-        ? t('chart.net', { weight: format.kg(value - tareKg) })
-        : t(`reading.${name}`),
-      lines.length === 1 &&
-        format[unit](low) !== format[unit](high) &&
-        t('chart.spread', { low: format[unit](low), high: format[unit](high) }),
-    ];
-    return parts.filter(Boolean).join(' · ');
+  const spread = ({ unit, lows, highs }: MetricLine): string => {
+    const [low, high] = [format[unit](lows?.[index]), format[unit](highs?.[index])];
+    return low === high ? '' : t('chart.spread', { low, high });
+  };
+  const caption = ({ name, values }: MetricLine): string => {
+    const value = values[index];
+    if (alert) return wordAlert(alert, currentLanguage()).title;
+    return name === 'total' && value != null
+      ? t('chart.net', { weight: format.kg(value - tareKg) })
+      : t(`reading.${name}`);
   };
 
   return (
     <View accessible testID="readout">
-      <Text variant="small" tone={alert ? 'danger' : 'muted'} numberOfLines={1}>
-        {alert
-          ? t('chart.whenAlert', { time, alert: wordAlert(alert, currentLanguage()).title })
-          : t(`chart.when.${series.res}`, { time })}
+      <Text variant="small" tone="muted" {...ONE_LINE}>
+        {t(`chart.when.${series.res}`, { time })}
       </Text>
       <Inline>
         {lines.map((line) => (
           <Fill key={line.name}>
-            <Text
-              variant="figure"
-              tone={lines.length > 1 ? line.tone : old ? 'muted' : 'text'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {format[line.unit](line.values[index])}
-            </Text>
-            <Text variant="small" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
+            <Inline>
+              <Text
+                variant="figure"
+                tone={lines.length > 1 ? line.tone : old ? 'muted' : 'text'}
+                {...ONE_LINE}
+              >
+                {format[line.unit](line.values[index])}
+              </Text>
+              {lines.length === 1 && (
+                <Fill>
+                  <Text variant="small" tone="muted" align="right" {...ONE_LINE}>
+                    {spread(line)}
+                  </Text>
+                </Fill>
+              )}
+            </Inline>
+            <Text variant="small" tone={alert ? 'danger' : 'muted'} {...ONE_LINE}>
               {caption(line)}
             </Text>
           </Fill>

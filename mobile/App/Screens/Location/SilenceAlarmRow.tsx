@@ -8,6 +8,7 @@ import { useOnline } from 'App/Hooks/useOnline';
 import type { ScaleProps } from 'App/Navigation/routes';
 import { useAlarmAction } from 'App/Queries/location';
 
+/** Works with no alarm too: a siren sounds on after the scale is back or its new position is locked. */
 export function SilenceAlarmRow({ scale }: ScaleProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useOnline();
