@@ -52,9 +52,9 @@ interface ValueRowProps {
 
 export function ValueRow({ name, value, tone }: ValueRowProps): ReactElement {
   return (
-    <Inline $spread $gap="m" accessible testID={`value:${name}`}>
+    <Inline $spread $wrap $gap="m" accessible testID={`value:${name}`}>
       <Text tone="muted">{name}</Text>
-      <Text tone={tone} align="right">
+      <Text tone={tone} align="right" style={{ flexGrow: 1 }}>
         {value}
       </Text>
     </Inline>

@@ -58,7 +58,12 @@ export function Segmented<Value extends string | number>({
             $selected={selected}
             onPress={() => onChange(option.value)}
           >
-            <Text variant="small" align="center" tone={selected ? 'onBrand' : disabled ? 'muted' : 'text'}>
+            <Text
+              variant="small"
+              align="center"
+              maxFontSizeMultiplier={1.4}
+              tone={selected ? 'onBrand' : disabled ? 'muted' : 'text'}
+            >
               {option.label}
             </Text>
           </Segment>

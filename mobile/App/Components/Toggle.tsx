@@ -14,10 +14,11 @@ interface ToggleProps {
 
 export function Toggle({ label, value, onChange, disabled }: ToggleProps): ReactElement {
   const { colors } = useTheme();
-  // Android and browsers would otherwise paint the thumb in their own accent colour.
+  // Android and browsers would otherwise paint the thumb in their own accent colour. Once painted, it doesn't dim.
+  const opacity = disabled ? 0.5 : 1;
   const thumb = Platform.select({
-    android: { thumbColor: value ? colors.hive : colors.muted },
-    web: { thumbColor: colors.muted, activeThumbColor: colors.hive, style: { height: 28 } },
+    android: { thumbColor: value ? colors.hive : colors.muted, style: { opacity } },
+    web: { thumbColor: colors.muted, activeThumbColor: colors.hive, style: { height: 28, opacity } },
   });
 
   return (

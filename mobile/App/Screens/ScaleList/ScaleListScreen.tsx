@@ -1,9 +1,9 @@
 import { type ReactElement, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { ActionButton } from 'App/Components/ActionButton';
-import { Fill } from 'App/Components/Layout';
 import { ListPage } from 'App/Components/Page';
 import { freshnessOf } from 'App/Components/ScaleStatus/freshness';
 import { EmptyState, ErrorNote, QueryState } from 'App/Components/States';
@@ -18,7 +18,7 @@ import { ScaleCard } from './ScaleCard';
 import { nestScales } from './nesting';
 
 const Actions = styled.View`
-  flex-direction: row;
+  flex-flow: row wrap;
   gap: ${space.s}px;
 `;
 
@@ -27,6 +27,8 @@ export function ScaleListScreen({ navigation }: ScreenProps<'ScaleList'>): React
   const scales = useScales();
   const isOnline = useOnline();
   const now = useNow();
+  // With large system text the two buttons go one under the other.
+  const half = { flexGrow: 1, flexBasis: 130 * useWindowDimensions().fontScale };
   const { data, dataUpdatedAt } = scales;
   const cards = useMemo(() => nestScales(data ?? []), [data]);
 
@@ -62,21 +64,21 @@ export function ScaleListScreen({ navigation }: ScreenProps<'ScaleList'>): React
       }
       footer={
         <Actions>
-          <Fill>
+          <View style={half}>
             <ActionButton
               label={t('titles.addScale')}
               disabled={!isOnline}
               onPress={() => navigation.navigate('AddScale')}
             />
-          </Fill>
-          <Fill>
+          </View>
+          <View style={half}>
             <ActionButton
               label={t('titles.redeemCode')}
               kind="secondary"
               disabled={!isOnline}
               onPress={() => navigation.navigate('RedeemCode')}
             />
-          </Fill>
+          </View>
         </Actions>
       }
     />
