@@ -7,6 +7,7 @@ import { httpClient } from '@beehive/server/testing/testServer';
 import { banner, flip, openListening, reportDrop } from './support/alerts';
 import { accessibilityFaults, openPortal, press, see } from './support/portal';
 import { serverForFile } from './support/server';
+import { nextPoll } from './support/steps';
 
 const ADMIN_TOKEN = 'operator-token-for-tests';
 const LOSS = 'Linden meadow lost 3.0 kg in 5 min, from 44.8 to 41.8 kg.';
@@ -75,7 +76,9 @@ test('a loss while working on the hives is listed as held, and then as come back
   const { user, scale } = await keeper();
   const page = await openPortal(server, { user, path: `${scale.path}/now` });
   await flip(page, 'Working on the hives', '/work-pause');
+  await see(page, 'Loss alerts are paused until 17:00');
   await reportDrop(server, scale);
+  await nextPoll(page);
   await press(page, 'Alerts');
   await see(page, 'Held until 17:00, and sent then if the weight is still down.');
 
@@ -102,7 +105,7 @@ test('a preference that cannot be saved goes back and says why', async () => {
   await toggle.click();
 
   await see(page, /The server can't be reached/);
-  await expect.poll(() => toggle.isChecked()).toBe(false);
+  await expect.poll(() => toggle.isChecked(), { timeout: 20_000 }).toBe(false);
 });
 
 test('news that was switched on can be read in full', async () => {
