@@ -1,25 +1,40 @@
 import path from 'node:path';
 
 import type { Page } from 'playwright-core';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 
 import { LANGUAGES } from '@beehive/core/languages';
 import { MINUTE_MS } from '@beehive/core/time';
-import { signInTo } from '@beehive/server/testing/testServer';
+import { httpClient } from '@beehive/server/testing/testServer';
+import { startWeatherProvider } from '@beehive/server/testing/weatherProvider';
 
-import { SCALE_NAMES, SIGN_IN } from '../demo/apiary';
-import { startDemo } from '../demo/demo';
+import { SCALE_NAMES, setUpApiary, SIGN_IN, SILENT_FOR_MS } from '../demo/apiary';
+import { DEMO_PORTAL_DIR } from './support/buildPortal';
 import { accessibilityFaults, openPortal } from './support/portal';
+import { serverForFile } from './support/server';
 
-// The demo follows this process's clock. Stopped, it shows the same figures and alerts on every run.
-vi.setSystemTime('2026-06-10T12:50:00Z');
-const demo = await startDemo({
-  environment: { PORT: '0' },
-  swarmAt: Date.now() - 30 * MINUTE_MS,
-  reportEveryMs: 60 * MINUTE_MS,
+const NOW = Date.parse('2026-06-10T16:50:00Z');
+const ADMIN_TOKEN = 'operator-token-for-tests';
+const provider = await startWeatherProvider();
+afterAll(provider.close);
+const server = await serverForFile({
+  portalDir: DEMO_PORTAL_DIR,
+  env: { ADMIN_TOKEN, WEATHER_URL: provider.url },
 });
-afterAll(demo.close);
-const user = await signInTo(demo.url, SIGN_IN.email);
+await httpClient(server.url, ADMIN_TOKEN).post('/admin/firmware', {
+  version: '9.0.0',
+  url: `${server.url}/image`,
+  sha256: 'ab'.repeat(32),
+  notes: 'Saves battery.',
+});
+
+// The demo's apiary on a stopped clock, so that every run shows the same figures and alerts.
+server.clock.set(NOW - SILENT_FOR_MS);
+const stations = await setUpApiary(server.url, server.clock.now, NOW - 30 * MINUTE_MS);
+server.clock.set(NOW);
+for (const { modem } of stations) await modem.report();
+await server.runJobs();
+const user = await server.signIn(SIGN_IN.email);
 const scales = (await user.get('/scales')).body;
 
 function screensOf(scaleName: string, screens: string[]) {
@@ -47,7 +62,7 @@ function clippedTexts(page: Page) {
 }
 
 async function show(page: Page, screen: string) {
-  await page.goto(`${demo.url}/app/${screen}`);
+  await page.goto(`${server.url}/app/${screen}`);
   await page.getByRole('heading').first().waitFor();
   if (screen.endsWith('chart')) await page.getByTestId('chart-mark').first().waitFor();
   await page.locator('[role="progressbar"]:visible').first().waitFor({ state: 'detached' });
@@ -63,10 +78,12 @@ test.each([
   { timeout: 300_000 },
   async (language, width, colorScheme) => {
     await user.patch('/me', { language });
-    const page = await openPortal(
-      { url: demo.url, clock: Date },
-      { user, locale: language, colorScheme, viewport: { width, height: 844 } },
-    );
+    const page = await openPortal(server, {
+      user,
+      locale: language,
+      colorScheme,
+      viewport: { width, height: 844 },
+    });
     const faults = [];
     for (const screen of SCREENS) {
       await show(page, screen);
