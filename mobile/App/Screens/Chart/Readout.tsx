@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import type { Alert } from '@beehive/core/api/alert';
 import { wordAlert } from '@beehive/core/messages/wordAlert';
@@ -24,6 +24,8 @@ interface ReadoutProps {
 }
 
 const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true };
+// A browser shrinks no text to fit, and two small lines are about as high as the figure beside them.
+const SPREAD_LINES = Platform.OS === 'web' ? { numberOfLines: 2 } : ONE_LINE;
 
 /** The chosen point in figures, which also serve as the legend. Its height never changes, so the chart stays put. */
 export function Readout({ series, lines, index, tareKg, alert, old }: ReadoutProps): ReactElement {
@@ -63,7 +65,7 @@ export function Readout({ series, lines, index, tareKg, alert, old }: ReadoutPro
               </Text>
               {lines.length === 1 && (
                 <Fill>
-                  <Text variant="small" tone="muted" align="right" {...ONE_LINE}>
+                  <Text variant="small" tone="muted" align="right" {...SPREAD_LINES}>
                     {spread(line)}
                   </Text>
                 </Fill>
