@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { cp, mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdir, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -60,12 +60,12 @@ test.each([
     onTestFinished(() => rm(dir, { recursive: true, force: true }));
     const home = path.join(dir, 'home');
     await mkdir(home);
-    await writeFile(path.join(home, 'package.json'), '{}');
-    await run(home, 'npm', 'install', '--prefer-offline', '--no-audit', await prepare(dir));
-    const libraries = await readdir(path.join(home, 'node_modules'));
+    const install = ['install', '--global', '--install-links', '--prefix', home, '--prefer-offline'];
+    await run(home, 'npm', ...install, await prepare(dir));
+    const libraries = await readdir(path.join(home, 'lib/node_modules', manifest.name, 'node_modules'));
     expect(libraries.filter((name) => /react|metro|^@beehive/.test(name))).toEqual([]);
 
-    const command = [path.join(home, 'node_modules/.bin/beehive-scale')];
+    const command = [path.join(home, 'bin/beehive-scale')];
     const server = await startServerProcess({ command, cwd: home });
     onTestFinished(server.remove);
     const page = await fetch(server.url);

@@ -36,7 +36,8 @@ function portal(mode: string, folder: string): Target {
     output: `mobile/web/${folder}/index.html`,
     build() {
       console.error('Building the portal.');
-      const { status, output } = spawnSync(`npm run build:portal -w mobile -- --mode ${mode}`, {
+      const command = `npm run build:portal --global=false -w mobile -- --mode ${mode}`;
+      const { status, output } = spawnSync(command, {
         shell: true,
         encoding: 'utf8',
         // Any other NODE_ENV, such as a test runner's, would give React's development build.
