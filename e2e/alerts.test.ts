@@ -5,9 +5,9 @@ import { shareWith } from '@beehive/server/testing/sharing';
 import { httpClient } from '@beehive/server/testing/testServer';
 
 import { banner, flip, openListening, reportDrop } from './support/alerts';
-import { accessibilityFaults, openPortal, press, see } from './support/portal';
+import { accessibilityFaults, openPortal, press, see, seeValue } from './support/portal';
 import { serverForFile } from './support/server';
-import { nextPoll } from './support/steps';
+import { field, nextPoll } from './support/steps';
 
 const ADMIN_TOKEN = 'operator-token-for-tests';
 const LOSS = 'Linden meadow lost 3.0 kg in 5 min, from 44.8 to 41.8 kg.';
@@ -31,6 +31,21 @@ test('a 3 kg drop arrives as a banner and an e-mail, and the banner opens the sc
   await see(page, 'Sudden weight loss · just now');
   await server.runJobs();
   expect(await server.mails(user.email)).toMatchObject([{ text: expect.stringContaining(LOSS) }]);
+});
+
+test("a banner for another scale opens that one's tab, and what was being typed is kept", async () => {
+  const { user, scale } = await keeper();
+  const other = await user.addScale({ name: 'Hive 2' });
+  const page = await openListening(server, { user, path: `${scale.path}/settings` });
+  await field(page, 'Tare (kg)').fill('19');
+
+  await reportDrop(server, other);
+  await banner(page).getByText('Sudden weight loss').click();
+
+  await seeValue(page, 'Net', '41.8 kg');
+  await page.waitForURL(`**${other.path}/now`);
+  await press(page, /^Back$/);
+  expect(await field(page, 'Tare (kg)').inputValue()).toBe('19');
 });
 
 test('a new browser shows no old pushes; one that was closed shows what it missed, once', async () => {
