@@ -23,6 +23,8 @@ export function watchConnectivity(serverUrl: string): () => void {
   const stopProbing = NetInfo.addEventListener(({ isInternetReachable }) => {
     if (isInternetReachable === false) onlineManager.setOnline(false);
   });
+  // Android can close the screens and open them again in one process, and nobody listened in between.
+  focusManager.setFocused(AppState.currentState !== 'background');
   const foreground = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
     if (state === 'active') void NetInfo.refresh();
