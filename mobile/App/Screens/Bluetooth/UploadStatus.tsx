@@ -7,6 +7,7 @@ import { ConfirmDialog } from 'App/Components/Dialog';
 import { Stack } from 'App/Components/Layout';
 import { Notice } from 'App/Components/Notice';
 import { ProgressBar } from 'App/Components/ProgressBar';
+import { ErrorNote } from 'App/Components/States';
 import { useFormat } from 'App/Hooks/useFormat';
 import { useOnline } from 'App/Hooks/useOnline';
 import { type ScaleUploads, useUploadQueue } from 'App/Queries/uploads';
@@ -71,9 +72,11 @@ function Refused({ uploads: { scaleId, refused } }: UploadStatusProps): ReactEle
         disabled={!isOnline}
         onPress={() => void queue.retryRefused()}
       />
+      <ErrorNote error={discard.error} />
       <ActionButton
         label={t('bluetooth.upload.discard')}
         kind="danger"
+        busy={discard.isPending}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
@@ -82,9 +85,11 @@ function Refused({ uploads: { scaleId, refused } }: UploadStatusProps): ReactEle
         message={t('bluetooth.upload.discardMessage')}
         confirmLabel={t('bluetooth.upload.discard')}
         danger
-        busy={discard.isPending}
-        error={discard.error}
-        onConfirm={() => discard.mutate()}
+        closesFirst
+        onConfirm={() => {
+          setIsConfirming(false);
+          discard.mutate();
+        }}
         onCancel={() => setIsConfirming(false)}
       />
     </>
