@@ -1,22 +1,18 @@
 import { roundTo } from './decimal';
 import { type Language, localeOf } from './languages';
+import { localDay } from './localDay';
 import { MINUTE_MS } from './time';
 
+const TIME = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
 const DATE_STYLES = {
-  time: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
+  time: TIME,
   weekday: { weekday: 'short' },
   dayMonth: { day: 'numeric', month: 'short' },
   weekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
   monthYear: { month: 'short', year: 'numeric' },
   date: { day: 'numeric', month: 'short', year: 'numeric' },
-  dateTime: {
-    weekday: 'short',
-    day: 'numeric',
-    month: 'short',
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-  },
+  dateTime: { weekday: 'short', day: 'numeric', month: 'short', ...TIME },
+  dateYearTime: { day: 'numeric', month: 'short', year: 'numeric', ...TIME },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof DATE_STYLES;
@@ -30,6 +26,8 @@ export interface Formatter {
   day(day: string, style: DateStyle): string;
   /** An instant, on the wall clock of a place that is `utcOffsetMin` ahead of UTC. */
   localTime(instant: string | number, utcOffsetMin: number, style: DateStyle): string;
+  /** Day and time on that clock, with the year unless it is the same as `now`'s. */
+  dayAndTime(instant: string | number, utcOffsetMin: number, now: number): string;
 }
 
 /** Rounds halves away from zero, so that a gain and a loss of the same size show the same digits. */
@@ -62,11 +60,17 @@ export const formatterFor = memoize((language: Language): Formatter => {
     const sign = rounded < 0 ? '\u2212' : rounded > 0 ? plus : '';
     return sign + numberFormat(decimals).format(Math.abs(rounded));
   };
+  const localTime: Formatter['localTime'] = (instant, utcOffsetMin, style) =>
+    dateFormat(style).format(new Date(instant).getTime() + utcOffsetMin * MINUTE_MS);
   return {
     number: (value, decimals = 1) => withSign(value, decimals, ''),
     signed: (value, decimals = 1) => withSign(value, decimals, '+'),
     day: (day, style) => dateFormat(style).format(new Date(day)),
-    localTime: (instant, utcOffsetMin, style) =>
-      dateFormat(style).format(new Date(instant).getTime() + utcOffsetMin * MINUTE_MS),
+    localTime,
+    dayAndTime: (instant, utcOffsetMin, now) => {
+      const yearAt = (time: string | number): string =>
+        localDay(new Date(time).getTime(), utcOffsetMin).slice(0, 4);
+      return localTime(instant, utcOffsetMin, yearAt(instant) === yearAt(now) ? 'dateTime' : 'dateYearTime');
+    },
   };
 });

@@ -7,8 +7,12 @@ import { wordAlert } from '../src/messages/wordAlert';
 
 const measuredAt = '2026-06-10T22:30:00Z';
 const loss = { fromKg: 44.8, toKg: 41.75, lossKg: 3.05, minutes: 0 };
-const word = (type, payload, scaleName = 'Hive 2', language = 'en') =>
-  wordAlert({ type, payload: { measuredAt, ...payload }, scaleName, utcOffsetMin: 120 }, language);
+const word = (type, payload, scaleName = 'Hive 2', language = 'en', now = measuredAt) =>
+  wordAlert(
+    { type, payload: { measuredAt, ...payload }, scaleName, utcOffsetMin: 120 },
+    language,
+    Date.parse(now),
+  );
 
 test.each([
   ['sudden_loss', loss, 'Hive 2 lost 3.1 kg in 1 min, from 44.8 to 41.8 kg.'],
@@ -63,4 +67,10 @@ test.each(LANGUAGES)('%s has the placeholders of English', (language) => {
       ? (texts.match(/\{\{\w+\}\}/g) ?? []).sort()
       : Object.fromEntries(Object.entries(texts).map(([key, value]) => [key, placeholders(value)]));
   expect(placeholders(textsFor(language))).toEqual(placeholders(textsFor('en')));
+});
+
+test("a time has its year once the scale's own year has turned", () => {
+  const silence = (now) => word('scale_silent', { lastReportAt: measuredAt }, 'Hive 2', 'en', now).body;
+  expect(silence('2026-12-31T21:59:00Z')).toMatch(/since Thu,? 11 Jun, 00:30/);
+  expect(silence('2026-12-31T22:00:00Z')).toContain('since 11 Jun 2026, 00:30');
 });

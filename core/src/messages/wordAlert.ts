@@ -15,9 +15,9 @@ export interface AlertWording {
   body: string;
 }
 
-function wordDetail(alert: NamedAlert, language: Language): string {
+function wordDetail(alert: NamedAlert, language: Language, now: number): string {
   const texts = textsFor(language).detail;
-  const { number, signed, day, localTime } = formatterFor(language);
+  const { number, signed, day, dayAndTime } = formatterFor(language);
   const say = (template: string, figures: Record<string, string> = {}): string =>
     fill(template, { ...figures, scale: alert.scaleName });
 
@@ -36,7 +36,7 @@ function wordDetail(alert: NamedAlert, language: Language): string {
       return say(texts.moved, { distance: number(alert.payload.distanceM, 0) });
     case 'scale_silent':
       return say(texts.silent, {
-        time: localTime(alert.payload.lastReportAt, alert.utcOffsetMin, 'dateTime'),
+        time: dayAndTime(alert.payload.lastReportAt, alert.utcOffsetMin, now),
       });
     case 'target_reached':
       return say(texts.target, { net: number(alert.payload.netKg), target: number(alert.payload.targetKg) });
@@ -63,10 +63,10 @@ function wordDetail(alert: NamedAlert, language: Language): string {
 }
 
 /** The one wording of an alert, for push, mail and the alert history. */
-export function wordAlert(alert: NamedAlert, language: Language): AlertWording {
+export function wordAlert(alert: NamedAlert, language: Language, now: number): AlertWording {
   const texts = textsFor(language);
-  const detail = wordDetail(alert, language);
-  const time = formatterFor(language).localTime(alert.payload.measuredAt, alert.utcOffsetMin, 'dateTime');
+  const detail = wordDetail(alert, language, now);
+  const time = formatterFor(language).dayAndTime(alert.payload.measuredAt, alert.utcOffsetMin, now);
   // A silent scale's detail already names the time that matters.
   const body = alert.type === 'scale_silent' ? detail : fill(texts.timed, { detail, time });
   return { title: texts.title[alert.type], detail, time, body };

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type DateStyle, type Formatter, formatterFor } from '@beehive/core/format';
-import { localDay } from '@beehive/core/localDay';
+import { type AlertWording, type NamedAlert, wordAlert } from '@beehive/core/messages/wordAlert';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@beehive/core/time';
 import { currentLanguage } from 'App/Locales';
 
@@ -22,6 +22,7 @@ export interface AppFormatter extends Formatter {
   ago(instant: string | number, now: number): string;
   /** Day and time on a scale's clock, with the year unless it is the present one. */
   scaleTime(instant: string | number, utcOffsetMin: number): string;
+  alert(alert: NamedAlert): AlertWording;
   /** An instant on the phone's own clock. */
   phoneTime(instant: string | number, style: DateStyle): string;
 }
@@ -51,13 +52,8 @@ export function useFormat(): AppFormatter {
         if (age < 2 * DAY_MS) return t('elapsed.hours', { count: Math.floor(age / HOUR_MS) });
         return t('elapsed.days', { count: Math.floor(age / DAY_MS) });
       },
-      scaleTime: (instant, utcOffsetMin) => {
-        const write = (style: DateStyle): string => base.localTime(instant, utcOffsetMin, style);
-        const yearAt = (time: number): string => localDay(time, utcOffsetMin).slice(0, 4);
-        return yearAt(new Date(instant).getTime()) === yearAt(Date.now())
-          ? write('dateTime')
-          : t('history.dayAndTime', { day: write('date'), time: write('time') });
-      },
+      scaleTime: (instant, utcOffsetMin) => base.dayAndTime(instant, utcOffsetMin, Date.now()),
+      alert: (alert) => wordAlert(alert, language, Date.now()),
       phoneTime: (instant, style) => base.localTime(instant, -new Date(instant).getTimezoneOffset(), style),
     };
   }, [language, t]);

@@ -74,8 +74,8 @@ export async function removeMessages(db: Db, messages: Message[]): Promise<void>
   await sql`delete from outbox where id = any(${messages.map(({ id }) => id)}::uuid[])`.execute(db);
 }
 
-export function wordMessage({ alert, news, language }: Message): { title: string; body: string } {
-  if (alert) return wordAlert(alert, language);
+export function wordMessage({ alert, news, language, createdAt }: Message): { title: string; body: string } {
+  if (alert) return wordAlert(alert, language, Date.parse(createdAt));
   const texts = textsFor(language);
   return news ?? { title: texts.title.test, body: texts.detail.test };
 }

@@ -4,7 +4,6 @@ import { styled } from 'styled-components/native';
 
 import type { Alert } from '@beehive/core/api/alert';
 import type { Scale } from '@beehive/core/api/scale';
-import { wordAlert } from '@beehive/core/messages/wordAlert';
 import { WORK_PAUSE_HOURS } from '@beehive/core/thresholds';
 import { ActionButton } from 'App/Components/ActionButton';
 import { Icon } from 'App/Components/Icon';
@@ -15,7 +14,6 @@ import { Text } from 'App/Components/Text';
 import { Touchable } from 'App/Components/Touchable';
 import { useFormat } from 'App/Hooks/useFormat';
 import { useOnline } from 'App/Hooks/useOnline';
-import { currentLanguage } from 'App/Locales';
 import { useWorkPause } from 'App/Queries/alerts';
 import { space } from 'App/Theme';
 
@@ -40,7 +38,7 @@ export function OpenAlertCard({ alert, scale, now }: OpenAlertCardProps): ReactE
   const isOnline = useOnline();
   const pause = useWorkPause(scale.id);
   const pausedUntil = usePausedUntil(scale);
-  const { title, detail, time } = wordAlert(alert, currentLanguage());
+  const { title, detail, time } = format.alert(alert);
   const heldUntil = alert.heldUntil && format.localTime(alert.heldUntil, scale.utcOffsetMin, 'time');
   const ago = format.ago(alert.payload.measuredAt, now);
 

@@ -2,19 +2,16 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Alert } from '@beehive/core/api/alert';
-import { wordAlert } from '@beehive/core/messages/wordAlert';
 import { HOUR_MS, MINUTE_MS } from '@beehive/core/time';
 import { Row } from 'App/Components/Row';
 import { useFormat } from 'App/Hooks/useFormat';
-import { currentLanguage } from 'App/Locales';
 
 import { isLoss, KINDS } from './kinds';
 import { openNotice } from './openNotice';
 
 export const PastAlertRow = memo(function PastAlertRow({ alert }: { alert: Alert }): ReactElement {
   const { t } = useTranslation();
-  const { title, detail } = wordAlert(alert, currentLanguage());
-  const time = useFormat().scaleTime(alert.payload.measuredAt, alert.utcOffsetMin);
+  const { title, detail, time } = useFormat().alert(alert);
   const body = alert.type === 'scale_silent' ? detail : `${detail}\n${time}`;
   const onPress = (): void => openNotice(alert);
 

@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { wordAlert } from '@beehive/core/messages/wordAlert';
 import { extremesOf } from 'App/Components/LineChart/series';
 import { Panel, SectionLabel, ValueRow } from 'App/Components/Panel';
 import { Row } from 'App/Components/Row';
 import { useFormat } from 'App/Hooks/useFormat';
-import { currentLanguage } from 'App/Locales';
 
 import type { MetricLine } from './metrics';
 import type { Mark } from './timeline';
@@ -48,7 +46,7 @@ export function RangeSummary({ lines, marks, onlyHourlyMeans }: RangeSummaryProp
             .slice(-ALERTS_LISTED)
             .reverse()
             .map(({ alert }) => {
-              const { title, body } = wordAlert(alert, currentLanguage());
+              const { title, body } = format.alert(alert);
               return <Row key={alert.id} icon="alert-circle-outline" title={title} subtitle={body} />;
             })}
         </View>

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import type { Alert } from '@beehive/core/api/alert';
-import { wordAlert } from '@beehive/core/messages/wordAlert';
 import { Fill, Inline } from 'App/Components/Layout';
 import { Text } from 'App/Components/Text';
 import { useFormat } from 'App/Hooks/useFormat';
-import { currentLanguage } from 'App/Locales';
 import type { ChartSeries } from 'App/Queries/history';
 
 import type { MetricLine } from './metrics';
@@ -41,7 +39,7 @@ export function Readout({ series, lines, index, tareKg, alert, old }: ReadoutPro
   };
   const caption = ({ name, values }: MetricLine): string => {
     const value = values[index];
-    if (alert) return wordAlert(alert, currentLanguage()).title;
+    if (alert) return format.alert(alert).title;
     return name === 'total' && value != null
       ? t('chart.net', { weight: format.kg(value - tareKg) })
       : t(`reading.${name}`);
