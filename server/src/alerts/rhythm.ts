@@ -5,13 +5,18 @@ import type { RuleMemory, WatchedScale } from './watchedScale';
 type Rhythm = RuleMemory['rhythm'];
 
 const GAPS_KEPT = 5;
+const LONGEST_BURST_MS = 30 * MINUTE_MS;
 const REPORT_EARLY_MS = MINUTE_MS;
 const REPORT_LATE_MS = 5 * MINUTE_MS;
 
-/** Reports within a minute count as one: they are retries, or the parts of a backlog. */
+/**
+ * A report that comes far too early is an extra one: a retry, part of a backlog or an update's progress. A scale that
+ * really has sped up is still followed, since its gaps then shrink by half at a time.
+ */
 export function rhythmAfterReport(rhythm: Rhythm, now: number): Rhythm {
   if (!rhythm) return { gapsS: [], at: now };
-  if (now - rhythm.at < MINUTE_MS) return rhythm;
+  const extraWithinMs = Math.min((usualIntervalMs(rhythm) ?? 0) / 2, LONGEST_BURST_MS);
+  if (now - rhythm.at < Math.max(MINUTE_MS, extraWithinMs)) return rhythm;
   return { gapsS: [...rhythm.gapsS, Math.round((now - rhythm.at) / SECOND_MS)].slice(-GAPS_KEPT), at: now };
 }
 

@@ -47,6 +47,20 @@ describe('silent scale', () => {
     expect(await hive.alerts()).toMatchObject([{ type: 'scale_silent' }]);
   });
 
+  test.each([
+    ["a firmware update's burst leaves an hourly scale hourly", 60, 10, 2, 180],
+    ['an hourly scale that speeds up is followed', 60, 12, 10, 60],
+    ['so is one that stood on a bench for days', 3 * 24 * 60, 18, 10, 60],
+  ])('%s', async (_, usualMin, count, everyMin, silentAfterMin) => {
+    const hive = await watchHive(server);
+    await hive.live(Array(6).fill(50), usualMin);
+    await hive.live(Array(count).fill(50), everyMin);
+    await hive.wait(silentAfterMin - 1);
+    expect(await hive.alerts()).toEqual([]);
+    await hive.wait(1);
+    expect(await hive.alerts()).toMatchObject([{ type: 'scale_silent' }]);
+  });
+
   test('goes by reports: hourly batches of minute readings are hourly, and Bluetooth is no report', async () => {
     const hive = await watchHive(server);
     for (let hour = 0; hour < 3; hour++) {
