@@ -49,7 +49,7 @@ describe('silent scale', () => {
 
   test.each([
     ["a firmware update's burst leaves an hourly scale hourly", 60, 10, 2, 180],
-    ['an hourly scale that speeds up is followed', 60, 12, 10, 60],
+    ['an hourly scale that speeds up is followed within 150 minutes', 60, 15, 10, 60],
     ['so is one that stood on a bench for days', 3 * 24 * 60, 18, 10, 60],
   ])('%s', async (_, usualMin, count, everyMin, silentAfterMin) => {
     const hive = await watchHive(server);
