@@ -15,6 +15,8 @@ import { readBodiesAsJson } from './json';
 /** Long enough for a month of readings over 2G. */
 const WHOLE_REQUEST_MS = 5 * MINUTE_MS;
 const SILENT_CONNECTION_MS = MINUTE_MS;
+/** A fleet connects on the hour, and a connection that finds no room costs its modem seconds. The system may allow fewer. */
+const WAITING_CONNECTIONS = 65_535;
 const DRAIN_MS = 20 * SECOND_MS;
 
 export function createApp({ trustedProxies }: Settings, logLevel: string): App {
@@ -59,11 +61,13 @@ const LISTEN_FAULTS: Record<string, string> = {
 
 /** Gives the address that it listens on. */
 export function listen(app: App, { host, port }: Settings): Promise<string> {
-  return app.listen({ host, port, listenTextResolver: () => '' }).catch((error: NodeJS.ErrnoException) => {
-    if (error.syscall !== 'listen' && error.syscall !== 'getaddrinfo') throw error;
-    const fault = LISTEN_FAULTS[error.code ?? ''] ?? 'HOST: this is not an address of this machine';
-    throw new StartupError(`${fault} (tried ${host}:${port})`);
-  });
+  return app
+    .listen({ host, port, backlog: WAITING_CONNECTIONS, listenTextResolver: () => '' })
+    .catch((error: NodeJS.ErrnoException) => {
+      if (error.syscall !== 'listen' && error.syscall !== 'getaddrinfo') throw error;
+      const fault = LISTEN_FAULTS[error.code ?? ''] ?? 'HOST: this is not an address of this machine';
+      throw new StartupError(`${fault} (tried ${host}:${port})`);
+    });
 }
 
 /** Stops listening and lets the requests under way finish, but does not wait for ever on a stalled caller. */
