@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type DateStyle, type Formatter, formatterFor } from '@beehive/core/format';
 import { type AlertWording, type NamedAlert, wordAlert } from '@beehive/core/messages/wordAlert';
+import { type ScaleNow, wordLatest } from '@beehive/core/messages/wordLatest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@beehive/core/time';
 import { currentLanguage } from 'App/Locales';
 
@@ -23,6 +24,7 @@ export interface AppFormatter extends Formatter {
   /** Day and time on a scale's clock, with the year unless it is the present one. */
   scaleTime(instant: string | number, utcOffsetMin: number): string;
   alert(alert: NamedAlert): AlertWording;
+  latestSince(alert: NamedAlert, scale: ScaleNow): string | null;
   /** An instant on the phone's own clock. */
   phoneTime(instant: string | number, style: DateStyle): string;
 }
@@ -54,6 +56,7 @@ export function useFormat(): AppFormatter {
       },
       scaleTime: (instant, utcOffsetMin) => base.dayAndTime(instant, utcOffsetMin, Date.now()),
       alert: (alert) => wordAlert(alert, language, Date.now()),
+      latestSince: (alert, scale) => wordLatest(alert, scale, language, Date.now()),
       phoneTime: (instant, style) => base.localTime(instant, -new Date(instant).getTimezoneOffset(), style),
     };
   }, [language, t]);

@@ -5,10 +5,12 @@ import type { Channel } from '@beehive/core/api/prefs';
 import type { Language } from '@beehive/core/languages';
 import { textsFor } from '@beehive/core/messages/texts';
 import { type NamedAlert, wordAlert } from '@beehive/core/messages/wordAlert';
+import { type ScaleNow, wordLatest } from '@beehive/core/messages/wordLatest';
 import { MINUTE_MS } from '@beehive/core/time';
 
 import { isoTime } from '../clock';
 import type { Db } from '../database/database';
+import { lastFixJson, latestJson } from '../scales/listScales';
 import { isWanted } from './outbox';
 
 /** Longer than a mail server may keep a sender waiting. If the sender dies, another takes over after this. */
@@ -22,6 +24,8 @@ export interface Message {
   type: PushType;
   scaleId: string | null;
   alert: (NamedAlert & { isResolved: boolean }) | null;
+  /** Only while the alert's cause lasts. */
+  scaleNow: ScaleNow | null;
   news: News | null;
   createdAt: string;
   /** False if the recipient has since lost access to the scale or switched this type off. */
@@ -56,6 +60,12 @@ export async function claimMessages(
         'type', alerts.type, 'payload', payload, 'scaleName', scales.name, 'isResolved', resolved_at is not null,
         'utcOffsetMin', alert_offset_min(payload, time_zone)
       ) end as alert,
+      (
+        select json_build_object('latest', ${latestJson}, 'lastFix', ${lastFixJson}, 'homeLat', s.home_lat,
+          'homeLon', s.home_lon, 'utcOffsetMin', utc_offset_min(t.latest_at, s.time_zone))
+        from scales s join scale_status t on t.scale_id = s.id
+        where s.id = alerts.scale_id and event_id is not null and resolved_at is null
+      ) as scale_now,
       case when news.id is not null then json_build_object('title', title, 'body', body) end as news,
       ${isWanted} and (alert_id is null or exists (
         select from access where user_id = message.user_id and scale_id = scales.id and revoked_at is null
@@ -74,8 +84,12 @@ export async function removeMessages(db: Db, messages: Message[]): Promise<void>
   await sql`delete from outbox where id = any(${messages.map(({ id }) => id)}::uuid[])`.execute(db);
 }
 
-export function wordMessage({ alert, news, language, createdAt }: Message): { title: string; body: string } {
-  if (alert) return wordAlert(alert, language, Date.parse(createdAt));
+export function wordMessage(message: Message): { title: string; body: string } {
+  const { alert, scaleNow, news, language } = message;
   const texts = textsFor(language);
-  return news ?? { title: texts.title.test, body: texts.detail.test };
+  if (!alert) return news ?? { title: texts.title.test, body: texts.detail.test };
+  const now = Date.parse(message.createdAt);
+  const { title, body } = wordAlert(alert, language, now);
+  const latest = scaleNow && wordLatest(alert, scaleNow, language, now);
+  return { title, body: latest ? `${body}\n${latest}` : body };
 }

@@ -174,6 +174,18 @@ describe('moved', () => {
 });
 
 test.each([
+  ['moved', north(0, 250, 15_000, 40_000), 'is 250 m from home', '40,000 m'],
+  ['low_battery', battery(25, 19, 11, 2), 'is at 19%', '2%'],
+])('%s from a late upload also gives the newest figure', async (type, values, first, newest) => {
+  const hive = await watchHive(server);
+  await hive.scale.report(hive.past(values, 15));
+  expect(await hive.lastPush(type)).toEqual([
+    expect.stringContaining(first),
+    expect.stringContaining(`Latest reading: ${newest} (`),
+  ]);
+});
+
+test.each([
   ['post', 'lock-position'],
   ['post', 'silence-alarm'],
   ['post', 'work-pause'],

@@ -223,6 +223,19 @@ describe('holds', () => {
     expect(await hive.sent()).toEqual(['sudden_loss']);
   });
 
+  test('a held harvest says what the closed hive weighs, and a loss sent at once has nothing to add', async () => {
+    const [harvested, robbed] = [await watchHive(server), await watchHive(server)];
+    await harvested.user.post(`${harvested.scale.path}/work-pause`);
+    await harvested.live([60, 35, 22, 57, 57]);
+    await harvested.user.delete(`${harvested.scale.path}/work-pause`);
+    expect(await harvested.lastPush('sudden_loss')).toEqual([
+      expect.stringContaining('from 60.0 to 22.0 kg'),
+      expect.stringMatching(/^Latest reading: 57\.0 kg \(.*\d\d:\d\d\)$/),
+    ]);
+    await robbed.live([60, 22]);
+    expect(await robbed.lastPush('sudden_loss')).toHaveLength(1);
+  });
+
   test('a pause lengthens a confirmation under way, and switching confirmation off ends one', async () => {
     const [paused, unheld] = [
       await watchHive(server, { lossConfirmMin: 30 }),

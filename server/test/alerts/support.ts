@@ -46,6 +46,12 @@ export async function watchHive(server: TestServer, settings: object = {}) {
         .filter(type ? (item: any) => item.type === type : notEvening)
         .map((item: any) => item.type);
     },
+    /** The lines of the owner's last push of this type. */
+    async lastPush(type: string): Promise<string[]> {
+      await server.runJobs();
+      const { items } = (await user.get('/notifications')).body;
+      return items.findLast((item: any) => item.type === type).body.split('\n');
+    },
     card: async () => (await user.get(scale.path)).body,
     warnings: async () => (await user.get(scale.path)).body.openAlerts.map(({ type }: any) => type),
   };

@@ -41,6 +41,7 @@ export function OpenAlertCard({ alert, scale, now }: OpenAlertCardProps): ReactE
   const { title, detail, time } = format.alert(alert);
   const heldUntil = alert.heldUntil && format.localTime(alert.heldUntil, scale.utcOffsetMin, 'time');
   const ago = format.ago(alert.payload.measuredAt, now);
+  const latest = format.latestSince(alert, scale);
 
   return (
     <Panel danger={!heldUntil}>
@@ -61,6 +62,7 @@ export function OpenAlertCard({ alert, scale, now }: OpenAlertCardProps): ReactE
             {t('alerts.when', { time, ago })}
           </Text>
         )}
+        {latest && <Text>{latest}</Text>}
       </Summary>
       {heldUntil && <Text variant="small">{t('alerts.heldUntil', { time: heldUntil })}</Text>}
       {isLoss(alert) && pausedUntil && !heldUntil && (
