@@ -2,11 +2,16 @@ import { wholeMinutes } from '@beehive/core/time';
 
 export type Weighing = [at: number, grams: number];
 
+/** The bees move the weight too, so a step of which this share remains has remained whole. */
+const WHOLE_SHARE = 0.75;
+
 interface Disturbance {
+  /** The weight an hour before the first step, which a box lifted off in smaller pieces has not yet changed. */
+  calmG: number;
   beforeG: number;
   afterG: number;
   endedAt: number;
-  /** The weight up to an hour after the last step. */
+  /** The weight up to an hour after the last step, or else the next one. */
   settledG: number;
 }
 
@@ -26,18 +31,27 @@ function findDisturbances(weighings: Weighing[], thresholdG: number): Disturbanc
       last.settledG = grams;
       if (isStep) Object.assign(last, { afterG: grams, endedAt: at });
     } else if (isStep) {
-      found.push({ beforeG: previousG, afterG: grams, endedAt: at, settledG: grams });
-    }
+      const calm = weighings.findLast(([earlier]) => hoursBetween(earlier, previousAt) >= 1) ?? weighings[0];
+      const calmG = calm?.[1] ?? previousG;
+      found.push({ calmG, beforeG: previousG, afterG: grams, endedAt: at, settledG: grams });
+    } else if (last?.endedAt === previousAt) last.settledG = grams;
   });
   return found;
 }
 
+/** The steps themselves, unless smaller moves around them undid a part. Then it is what remained. */
+function lastingPartG({ calmG, beforeG, afterG, settledG }: Disturbance): number {
+  const stepG = afterG - beforeG;
+  const direction = Math.sign(stepG);
+  const remainedG = Math.min(direction * (settledG - calmG), direction * (settledG - beforeG));
+  return remainedG >= WHOLE_SHARE * Math.abs(stepG) ? stepG : direction * Math.max(0, remainedG);
+}
+
 /** How much of the change over these weighings came in steps that stayed, if that reaches the threshold. */
 export function lastingStepG(weighings: Weighing[], thresholdG: number): number | null {
-  const total = findDisturbances(weighings, thresholdG)
-    .filter(
-      ({ beforeG, afterG, settledG }) => Math.sign(afterG - beforeG) * (settledG - beforeG) > thresholdG / 2,
-    )
-    .reduce((sum, { beforeG, afterG }) => sum + afterG - beforeG, 0);
+  const total = findDisturbances(weighings, thresholdG).reduce(
+    (sum, disturbance) => sum + lastingPartG(disturbance),
+    0,
+  );
   return Math.abs(total) >= thresholdG ? total : null;
 }

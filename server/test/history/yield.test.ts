@@ -71,6 +71,23 @@ test('feed keeps its figure and is named as a step; an inspection is not', async
   expect(await inspected.today()).toMatchObject({ yieldKg: 0.1, stepKg: null });
 });
 
+test.each([
+  ['an inspection whose boxes go back in small pieces', { '11:50': 30, '12:00': 27, '12:10': 28.5 }, null],
+  ['a box that came off in small pieces', { '10:50': 30, '11:40': 28.5, '11:50': 27, '12:00': 30 }, null],
+  ['one low reading after a gap', { '11:00': 20, '12:00': 30.5 }, null],
+  ['one low reading before a gap', { '11:00': 30, '12:00': 27, '14:00': 29.5 }, null],
+  ['a harvest, less the frames put back', { '11:50': 30, '12:00': 24, '12:10': 25.5, '12:20': 27 }, -3],
+  [
+    "a swarm that the day's nectar made up for",
+    { '11:50': 30, '12:00': 27.5, '13:00': 27.8, '20:00': 30 },
+    -2.5,
+  ],
+])('a step is what lasted of it: %s', async (_, weights, stepKg) => {
+  const today = Object.entries(weights).map(([time, kg]) => [`2026-06-10T${time}Z`, kg]);
+  const scale = await scaleWith({ '2026-06-09T20:00Z': 30, ...Object.fromEntries(today) });
+  expect(await scale.today()).toMatchObject({ stepKg });
+});
+
 test('the day on which Paris puts its clocks back covers 25 hours, with no reading lost or merged', async () => {
   const scale = await user.addScale({ timeZone: 'Europe/Paris' });
   const start = Date.parse('2023-10-28T00:00Z');
