@@ -15,7 +15,9 @@ const REPORT_LATE_MS = 5 * MINUTE_MS;
  */
 export function rhythmAfterReport(rhythm: Rhythm, now: number): Rhythm {
   if (!rhythm) return { gapsS: [], at: now };
-  const extraWithinMs = Math.min((usualIntervalMs(rhythm) ?? 0) / 2, LONGEST_BURST_MS);
+  // One gap is no rhythm to be early against. It may be the weeks between a trial at home and the apiary.
+  const expectedMs = rhythm.gapsS.length > 1 ? usualIntervalMs(rhythm) : null;
+  const extraWithinMs = Math.min((expectedMs ?? 0) / 2, LONGEST_BURST_MS);
   if (now - rhythm.at < Math.max(MINUTE_MS, extraWithinMs)) return rhythm;
   return { gapsS: [...rhythm.gapsS, Math.round((now - rhythm.at) / SECOND_MS)].slice(-GAPS_KEPT), at: now };
 }
@@ -27,13 +29,21 @@ export function usualIntervalMs(rhythm: Rhythm): number | null {
   return median === undefined ? null : median * SECOND_MS;
 }
 
+/** The first gaps are those of setting the scale up. */
+export function isSettled(rhythm: Rhythm): boolean {
+  return rhythm?.gapsS.length === GAPS_KEPT;
+}
+
+export function nextReportAt({ lastReportAt, memory }: WatchedScale): number {
+  return (lastReportAt ?? Infinity) + (usualIntervalMs(memory.rhythm) ?? Infinity);
+}
+
 /**
  * When to act on something due at `dueAt`. If a report is expected at about that time it gets a few minutes to
  * arrive, so that a scale that reports on the hour is not judged seconds before it does.
  */
-export function afterExpectedReport({ lastReportAt, memory }: WatchedScale, dueAt: number): number {
-  const interval = usualIntervalMs(memory.rhythm);
-  if (lastReportAt === null || interval === null || lastReportAt >= dueAt) return dueAt;
-  const lateness = lastReportAt + interval - dueAt;
+export function afterExpectedReport(scale: WatchedScale, dueAt: number): number {
+  if ((scale.lastReportAt ?? 0) >= dueAt) return dueAt;
+  const lateness = nextReportAt(scale) - dueAt;
   return lateness >= -REPORT_EARLY_MS && lateness < REPORT_LATE_MS ? dueAt + REPORT_LATE_MS : dueAt;
 }

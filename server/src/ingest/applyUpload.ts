@@ -24,7 +24,8 @@ export function applyUpload(log: AlertLog, scale: WatchedScale, upload: Upload, 
   if (isReport) {
     scale.firmwareVersion = upload.report.firmwareVersion ?? scale.firmwareVersion;
     scale.simExpiresAt = upload.report.simExpiresAt ?? scale.simExpiresAt;
-    judgeReport(log, scale, now);
+    // With a broken sensor or clock the hive is as unwatched as with a dead battery, so that counts as silence.
+    if (readings.validCount > 0 || readings.rejected.length === 0) judgeReport(log, scale, now);
   }
   // A phone sends a month in parts, oldest first, and the next part may undo what this one shows.
   const isEarlyPart = !isReport && now - (scale.latestAt ?? 0) >= DAY_MS;

@@ -53,7 +53,7 @@ test('a restart neither repeats an alert nor forgets one', async () => {
 test("the server's own outage is no scale's silence, and the evening report it missed comes once", async () => {
   const { server, restart } = await startRestartable();
   const [alive, dead] = [await watchHive(server), await watchHive(server)];
-  for (const hive of [alive, dead]) await hive.live([50, 50], 10);
+  for (const hive of [alive, dead]) await hive.live(Array(6).fill(50), 10);
   await restart(10 * HOUR_MS);
   await alive.live([50], 10);
   await server.runJobs();

@@ -20,7 +20,7 @@ async function goTo(instant: string) {
 describe('silent scale', () => {
   test('48 hours without a report is one alert, which the next report resolves and re-arms', async () => {
     const hive = await watchHive(server);
-    await hive.live([50, 50, 50], 10);
+    await hive.live(Array(6).fill(50), 5);
     const lastReportAt = iso(server.clock.now());
     await hive.wait(59);
     expect(await hive.alerts()).toEqual([]);
@@ -37,7 +37,7 @@ describe('silent scale', () => {
     ['its first report', 1, 60, 180],
     ['hourly reports', 4, 60, 180],
     ['a report every six hours', 2, 360, 1080],
-    ['a report every 20 seconds', 8, 1 / 3, 60],
+    ['a report every 20 seconds', 16, 1 / 3, 60],
   ])('after %s', async (_, count, everyMin, silentAfterMin) => {
     const hive = await watchHive(server);
     await hive.live(Array(count).fill(50), everyMin);
@@ -59,6 +59,33 @@ describe('silent scale', () => {
     expect(await hive.alerts()).toEqual([]);
     await hive.wait(1);
     expect(await hive.alerts()).toMatchObject([{ type: 'scale_silent' }]);
+  });
+
+  test.each([
+    ['switched on at a quarter to the hour', [15, 60.2], 180],
+    ['tried at home two weeks before it went to the apiary', [14 * 24 * 60, 10, 10], 180],
+    ['heard only twice, two weeks apart', [14 * 24 * 60], 3 * 24 * 60],
+  ])('a new scale that was %s', async (_, gapsMin, silentAfterMin) => {
+    const hive = await watchHive(server);
+    for (const gapMin of [0, ...gapsMin]) await hive.live([50], gapMin);
+    await hive.wait(silentAfterMin - 1);
+    expect(await hive.alerts()).toEqual([]);
+    await hive.wait(1);
+    expect(await hive.alerts()).toMatchObject([{ type: 'scale_silent' }]);
+  });
+
+  test.each([
+    ['a broken sensor', [{ grossKg: 'error' }], ['scale_silent']],
+    ['a clock in 1970', [{ measuredAt: iso(0), grossKg: 50 }], ['scale_silent']],
+    ['nothing new to tell', [], []],
+  ])('hours of reports from a scale with %s', async (_, readings, sent) => {
+    const hive = await watchHive(server);
+    await hive.live([50]);
+    for (let hour = 0; hour < 5; hour++) {
+      await hive.wait(60);
+      await hive.scale.report(readings);
+    }
+    expect(await hive.sent()).toEqual(sent);
   });
 
   test('goes by reports: hourly batches of minute readings are hourly, and Bluetooth is no report', async () => {

@@ -1,14 +1,19 @@
-import { HOUR_MS } from '@beehive/core/time';
+import { DAY_MS, HOUR_MS } from '@beehive/core/time';
 
 import { isoTime } from '../../clock';
-import { usualIntervalMs } from '../rhythm';
+import { isSettled, usualIntervalMs } from '../rhythm';
 import { isOpen, type Verdict, type WatchedScale } from '../watchedScale';
 
 const MISSED_REPORTS = 3;
 
-/** Until its rhythm is known a scale counts as hourly, or every hourly scale would begin with a false alert. */
-export function silentAfterMs({ memory }: WatchedScale): number {
-  return Math.max(HOUR_MS, MISSED_REPORTS * (usualIntervalMs(memory.rhythm) ?? HOUR_MS));
+/**
+ * Until its rhythm has settled, a scale counts as between hourly and daily. A short gap at set-up would otherwise bring
+ * a false alert, and a long one put off a true alert for weeks.
+ */
+export function silentAfterMs({ memory: { rhythm } }: WatchedScale): number {
+  const usualMs = usualIntervalMs(rhythm) ?? HOUR_MS;
+  const intervalMs = isSettled(rhythm) ? usualMs : Math.min(Math.max(usualMs, HOUR_MS), DAY_MS);
+  return Math.max(HOUR_MS, MISSED_REPORTS * intervalMs);
 }
 
 /** Silence counts only from `upSince`, since when a report could have reached a server. */
