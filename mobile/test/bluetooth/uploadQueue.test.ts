@@ -17,7 +17,7 @@ const month = new SimulatedScale({ imei: imeiFromSerial(1), clock: () => NOW }).
 const storage = createAsyncStorage('beehive-uploads');
 const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
-type Call = { at: number; token: string; scaleId: string; readings: any[] };
+type Call = { at: number; token: string; scaleId: string; readings: any[]; more: boolean };
 type Fault = number | 'no answer' | 'answer lost' | 'captive portal' | undefined;
 
 // Only the network is scripted here, on a virtual clock. The acceptance test uploads to the real server.
@@ -26,12 +26,13 @@ let held: Record<string, Map<number, unknown>>;
 let faultOf: (call: Call) => Fault;
 
 http.defaults.adapter = async (config) => {
-  const { readings } = JSON.parse(config.data);
+  const { readings, more } = JSON.parse(config.data);
   const call = {
     at: Date.now(),
     token: String(config.headers.Authorization),
     scaleId: config.url.split('/')[2],
     readings,
+    more,
   };
   calls.push(call);
   const reply = (status: number, data: unknown): any => ({ status, data, config, headers: {} });
@@ -137,6 +138,15 @@ test('a signal too weak for a whole month gets it through chunk by chunk, oldest
   await goOnline();
   await pass(2000);
   expect(onServer()).toEqual(month);
+});
+
+test('a server that is briefly unavailable still gets the month in order, and is told which part is the last', async () => {
+  await fill(await launch());
+  faultOf = () => (calls.length <= 2 ? 503 : undefined);
+  await goOnline();
+  await pass(MINUTE_MS);
+  expect(onServer()).toEqual(month);
+  expect(calls.slice(2).map(({ more }) => more)).toEqual([...Array(8).fill(true), false]);
 });
 
 test('a signal that drops out under every large request still gets the month through', async () => {

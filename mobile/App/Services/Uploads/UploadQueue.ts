@@ -144,8 +144,9 @@ export class UploadQueue {
         if (!first) break;
         if (!this.canSend()) return false;
 
-        const batch = due.filter(({ scaleId }) => scaleId === first.scaleId).slice(0, this.batchSize);
-        const outcome = await this.upload(first.scaleId, batch);
+        const ofScale = due.filter(({ scaleId }) => scaleId === first.scaleId);
+        const batch = ofScale.slice(0, this.batchSize);
+        const outcome = await this.upload(first.scaleId, batch, ofScale.length > batch.length);
         if (outcome === 'acknowledged') {
           delivered.add(first.scaleId);
           this.failedPasses = 0;
@@ -166,20 +167,21 @@ export class UploadQueue {
     return true;
   }
 
-  private async upload(scaleId: string, batch: readonly Chunk[]): Promise<Outcome> {
+  private async upload(scaleId: string, batch: readonly Chunk[], more: boolean): Promise<Outcome> {
     const contents = await Promise.all(batch.map(readChunk));
     if (contents.includes(null)) return 'refused';
     // Checked again with nothing awaited before the call takes its token: the account may have changed meanwhile.
     if (!this.canSend()) return 'no_answer';
     let result: StoreResult;
     try {
-      const body = { readings: contents.flat() };
+      const body = { readings: contents.flat(), more };
       const reply = await http.post(`/scales/${scaleId}/backfill`, body, { timeout: REQUEST_TIMEOUT_MS });
       // A captive portal's page also comes with status 200.
       result = storeResultSchema.parse(reply.data);
     } catch (error) {
       const status = error instanceof ApiError ? error.status : 0;
-      return REFUSALS.includes(status) ? 'refused' : status >= 500 ? 'server_error' : 'no_answer';
+      // Only a 500 may be this chunk's fault. A chunk that is passed over arrives late, and then raises no alert.
+      return REFUSALS.includes(status) ? 'refused' : status === 500 ? 'server_error' : 'no_answer';
     }
     await removeChunks(batch).catch(() => batch.forEach(({ key }) => this.undeleted.add(key)));
     this.note(scaleId, result);
