@@ -34,7 +34,10 @@ export const firmwareProgressSchema = z.object({
     .optional(),
 });
 
-export const backfillSchema = z.object({ readings: readingsSchema });
+export const backfillSchema = z.object({
+  readings: readingsSchema,
+  more: z.boolean('must be true or false').optional().describe('Newer readings follow in another request'),
+});
 
 // A garbled detail about the device is dropped rather than costing the report its readings.
 export const reportSchema = z.object({

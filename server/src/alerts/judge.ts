@@ -2,7 +2,8 @@ import type { Reading } from '@beehive/core/reading';
 
 import type { AlertLog } from './alertLog';
 import { applyVerdict, sendIfHolding } from './conditions';
-import { followWeight, nextHoldEnd, sendOrHoldLosses } from './losses';
+import { nextHoldEnd, sendOrHoldLosses } from './holds';
+import { followWeight } from './losses';
 import { afterExpectedReport, rhythmAfterReport } from './rhythm';
 import { lowBattery } from './rules/lowBattery';
 import { moved } from './rules/moved';

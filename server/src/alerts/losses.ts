@@ -5,7 +5,6 @@ import { DAY_MS, MINUTE_MS, wholeMinutes } from '@beehive/core/time';
 
 import { isoTime } from '../clock';
 import type { AlertLog } from './alertLog';
-import { afterExpectedReport } from './rhythm';
 import { gradualLoss, peaksAfter } from './rules/gradualLoss';
 import { suddenLoss } from './rules/suddenLoss';
 import type { Drop, LossType, OpenLoss, WatchedScale, Weighing } from './watchedScale';
@@ -18,7 +17,7 @@ const COMES_BACK_WITHIN_MS = 7 * DAY_MS;
 /** A new low by less than this share of the threshold is noise, and leaves the alert's figures alone. */
 const NOISE_SHARE = 0.1;
 
-function record(log: AlertLog, scale: WatchedScale, loss: OpenLoss): void {
+export function recordLoss(log: AlertLog, scale: WatchedScale, loss: OpenLoss): void {
   const { alertId: id, type, from, to, heldUntil } = loss;
   const payload = {
     measuredAt: isoTime(loss.raisedAt),
@@ -30,6 +29,10 @@ function record(log: AlertLog, scale: WatchedScale, loss: OpenLoss): void {
   log.record({ id, scaleId: scale.id, eventId: id, type, payload, heldUntil });
 }
 
+function isRecent(drop: Drop, now: number): boolean {
+  return now - drop.to.at < SEND_WITHIN_MS;
+}
+
 function raise(log: AlertLog, scale: WatchedScale, type: LossType, drop: Drop, now: number): void {
   const loss: OpenLoss = {
     ...drop,
@@ -37,11 +40,13 @@ function raise(log: AlertLog, scale: WatchedScale, type: LossType, drop: Drop, n
     type,
     raisedAt: drop.to.at,
     backAtG: drop.from.grossG - scale.lossThresholdG / 2,
-    toSend: now - drop.to.at < SEND_WITHIN_MS,
+    listedAt: now,
+    isTooOld: !isRecent(drop, now),
+    toSend: isRecent(drop, now),
     heldUntil: null,
   };
   scale.memory.losses.push(loss);
-  record(log, scale, loss);
+  recordLoss(log, scale, loss);
 }
 
 function closeLosses(log: AlertLog, { id, memory }: WatchedScale, { at, grossG }: Weighing): void {
@@ -59,8 +64,7 @@ function closeLosses(log: AlertLog, { id, memory }: WatchedScale, { at, grossG }
 function ongoingLoss({ memory }: WatchedScale, at: number): OpenLoss | undefined {
   const loss = memory.losses.at(-1);
   if (!loss || wholeMinutes(loss.raisedAt, at) > SAME_EVENT_MIN) return undefined;
-  const previousAt = memory.peaks.at(-1)?.at ?? at;
-  return wholeMinutes(loss.risenAt ?? previousAt, previousAt) < PUT_TOGETHER_MIN ? loss : undefined;
+  return wholeMinutes(loss.risenAt ?? at, at) < PUT_TOGETHER_MIN ? loss : undefined;
 }
 
 /** Runs both loss rules on the next reading, with one alert for one event. */
@@ -76,34 +80,13 @@ export function followWeight(log: AlertLog, scale: WatchedScale, weighing: Weigh
   if (sudden && ongoing?.type !== 'sudden_loss') return raise(log, scale, 'sudden_loss', sudden, now);
   if (!ongoing) return drop ? raise(log, scale, 'gradual_loss', drop, now) : undefined;
 
+  if (drop && ongoing.isTooOld && isRecent(drop, now))
+    Object.assign(ongoing, { isTooOld: false, toSend: true });
   const aboveLowG = weighing.grossG - ongoing.to.grossG;
   if (drop) ongoing.risenAt = undefined;
   else if (aboveLowG >= lossThresholdG) ongoing.risenAt ??= weighing.at;
   if (-aboveLowG >= lossThresholdG * NOISE_SHARE) {
     ongoing.to = weighing;
-    record(log, scale, ongoing);
-  }
-}
-
-function holdEnd({ lossConfirmMin, workPauseUntil }: WatchedScale, loss: OpenLoss): number {
-  return Math.max(lossConfirmMin > 0 ? loss.raisedAt + lossConfirmMin * MINUTE_MS : 0, workPauseUntil ?? 0);
-}
-
-export function nextHoldEnd(scale: WatchedScale): number {
-  const held = scale.memory.losses.filter((loss) => loss.toSend);
-  return Math.min(...held.map((loss) => afterExpectedReport(scale, holdEnd(scale, loss))));
-}
-
-/** Sends each loss that is still down once nothing holds it, also where the scale has since gone silent. */
-export function sendOrHoldLosses(log: AlertLog, scale: WatchedScale, now: number): void {
-  for (const loss of scale.memory.losses) {
-    if (!loss.toSend) continue;
-    const end = holdEnd(scale, loss);
-    loss.toSend = now < afterExpectedReport(scale, end);
-    if (!loss.toSend) log.send(loss.alertId);
-    const heldUntil = loss.toSend ? end : null;
-    if (heldUntil === loss.heldUntil) continue;
-    loss.heldUntil = heldUntil;
-    record(log, scale, loss);
+    recordLoss(log, scale, ongoing);
   }
 }

@@ -25,6 +25,10 @@ export interface OpenLoss extends Drop {
   backAtG: number;
   /** Since when the weight has stood a whole threshold above its lowest point. */
   risenAt?: number;
+  /** When the server heard of it. */
+  listedAt: number;
+  /** It came too late to be sent, and no newer drop has joined it. */
+  isTooOld: boolean;
   toSend: boolean;
   heldUntil: number | null;
 }
@@ -54,6 +58,8 @@ export interface RuleMemory {
   conditions: Partial<Record<ConditionType, Condition>>;
   /** Seconds between the latest reports, and when the last of them came. */
   rhythm?: { gapsS: number[]; at: number };
+  /** A phone is part of the way through an upload, whose rest is awaited until then. */
+  restAwaitedUntil?: number;
   /** Reports counted against the limit in the minute that began `at`. */
   allowance?: { used: number; at: number };
 }

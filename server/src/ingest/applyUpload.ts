@@ -1,5 +1,5 @@
 import type { DeviceCommand } from '@beehive/core/api/ingest';
-import { DAY_MS } from '@beehive/core/time';
+import { DAY_MS, MINUTE_MS } from '@beehive/core/time';
 
 import type { AlertLog } from '../alerts/alertLog';
 import { judgeReading, judgeReport, nextReviewAt, sendWhatHolds } from '../alerts/judge';
@@ -8,6 +8,8 @@ import { takeSilenceCommand } from './deviceReply';
 import type { Batch } from './insertReadings';
 import { type SortedReadings, sortReadings } from './sortReadings';
 import type { Upload } from './upload';
+
+const AWAIT_REST_MS = 10 * MINUTE_MS;
 
 export interface AppliedUpload extends Batch, SortedReadings {
   scale: WatchedScale;
@@ -28,7 +30,8 @@ export function applyUpload(log: AlertLog, scale: WatchedScale, upload: Upload, 
     if (readings.validCount > 0 || readings.rejected.length === 0) judgeReport(log, scale, now);
   }
   // A phone sends a month in parts, oldest first, and the next part may undo what this one shows.
-  const isEarlyPart = !isReport && now - (scale.latestAt ?? 0) >= DAY_MS;
+  const isEarlyPart = !isReport && (upload.more || now - (scale.latestAt ?? 0) >= DAY_MS);
+  scale.memory.restAwaitedUntil = isEarlyPart ? now + AWAIT_REST_MS : undefined;
   if (!isEarlyPart) sendWhatHolds(log, scale, now);
   scale.reviewAt = Math.min(scale.reviewAt, nextReviewAt(scale));
 

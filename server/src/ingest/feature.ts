@@ -82,8 +82,9 @@ export const ingest: Feature = (app, { database, clock, settings }) => {
       const { imei } = await asOwner(database, request, (db) =>
         db.selectFrom('scales').select('imei').where('id', '=', scaleId).executeTakeFirstOrThrow(),
       );
-      const checked = checkReadings(request.body.readings, clock.now());
-      return (await submit({ source: 'ble_backfill', imei, scaleId, checked })).result;
+      const { readings, more } = request.body;
+      const checked = checkReadings(readings, clock.now());
+      return (await submit({ source: 'ble_backfill', imei, scaleId, more, checked })).result;
     },
   );
 };

@@ -5,7 +5,7 @@ import type { CheckedReadings } from '@beehive/core/reading';
 export type Upload = { imei: string; checked: CheckedReadings } & (
   | { source: 'gsm'; keyHash: string; report: Report }
   // An IMEI can pass to another account between the owner's check and the commit. An id cannot.
-  | { source: 'ble_backfill'; scaleId: string }
+  | { source: 'ble_backfill'; scaleId: string; more?: boolean }
 );
 
 export interface Receipt {

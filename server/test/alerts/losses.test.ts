@@ -80,6 +80,12 @@ describe('sudden loss', () => {
     expect(await hive.sent()).toEqual(['sudden_loss', 'sudden_loss']);
   });
 
+  test('so is one on an hourly scale, which weighed the closed hive only once', async () => {
+    const hive = await watchHive(server);
+    await hive.live([60, 46, 58.5, 0], 60);
+    expect(await hive.sent()).toEqual(['sudden_loss', 'sudden_loss']);
+  });
+
   test('changing tare or threshold neither raises nor resolves one', async () => {
     const hive = await watchHive(server);
     await hive.live([50]);
@@ -157,6 +163,23 @@ describe('late uploads', () => {
     expect(await hive.sent()).toEqual(sent);
   });
 
+  test('a drop under a day old is sent although it joins one that is older', async () => {
+    const hive = await watchHive(server);
+    await hive.scale.report([...hive.past([60, 57, 5], 60, 23.5 * 60), ...hive.past([5])]);
+    expect(await hive.sent()).toEqual(['sudden_loss']);
+  });
+
+  test("a part of a phone's upload that ends on an open hive waits ten minutes for the rest", async () => {
+    const [finished, cutOff] = [await watchHive(server), await watchHive(server)];
+    for (const { user, scale, past } of [finished, cutOff])
+      await user.post(`${scale.path}/backfill`, { readings: past([50, 36], 5, 300), more: true });
+    await finished.wait(9);
+    await finished.user.post(`${finished.scale.path}/backfill`, { readings: finished.past([50]) });
+    expect(await cutOff.sent()).toEqual([]);
+    await finished.wait(1);
+    expect([await finished.sent(), await cutOff.sent()]).toEqual([[], ['sudden_loss']]);
+  });
+
   test('readings that fill an older gap raise nothing', async () => {
     const hive = await watchHive(server);
     await hive.live([50, 50], 60);
@@ -194,6 +217,21 @@ describe('holds', () => {
     await hive.live([45], 0.1);
     await hive.wait(10);
     expect(await hive.sent()).toEqual([]);
+  });
+
+  test.each([
+    ['says that the weight is back', [50], []],
+    ['says that it is still down', [36], ['sudden_loss']],
+    ['does not come', [], ['sudden_loss']],
+  ])('a hold that ends between two hourly reports waits for the next, which %s', async (_, next, sent) => {
+    const hive = await watchHive(server, { lossConfirmMin: 30 });
+    await hive.live([50, 50, 36], 60);
+    expect(await hive.alerts()).toMatchObject([{ heldUntil: iso(server.clock.now() + HOUR_MS) }]);
+    await hive.wait(59);
+    expect(await hive.sent()).toEqual([]);
+    if (next.length > 0) await hive.live(next, 0);
+    else await hive.wait(6);
+    expect(await hive.sent()).toEqual(sent);
   });
 
   test('working on the hives holds a whole group for three hours, and no other scale', async () => {
