@@ -6,6 +6,7 @@ import { SECOND_MS } from '@beehive/core/time';
 
 import { asOwner, asReader, asUser } from '../database/asUser';
 import type { Feature } from '../feature';
+import { toApiError } from '../http/errors';
 import { idParams } from '../http/params';
 import { readScale } from '../scales/listScales';
 import { listAlerts } from './listAlerts';
@@ -16,6 +17,9 @@ export const alerts: Feature = async (app, context) => {
   const { database, clock, scheduler } = context;
   const reviewer = await startReviewer(context);
   scheduler.add({ name: 'timed alert rules', everyMs: 2 * SECOND_MS, run: reviewer.reviewDue });
+  app.addHook('onError', async (request, _reply, error) => {
+    if (request.routeOptions.url === '/ingest' && toApiError(error).status === 503) reviewer.noteRefusal();
+  });
 
   const list = { querystring: alertQuerySchema, response: { 200: z.array(alertSchema) } };
   app.get('/alerts', { schema: { summary: 'Alerts of all own and shared scales', ...list } }, (request) =>

@@ -7,7 +7,7 @@ import type { Context } from '../feature';
 import { AlertLog } from './alertLog';
 import { makeEveningReports } from './eveningReport';
 import { judgeTime, nextReviewAt } from './judge';
-import { trackUptime } from './uptime';
+import { trackUptime, type Uptime } from './uptime';
 import type { WatchedScale } from './watchedScale';
 import {
   findScalesDueForReview,
@@ -22,7 +22,7 @@ const SCALES_PER_TRANSACTION = 250;
 const RETRY_AFTER_MS = 5 * MINUTE_MS;
 
 /** Runs the timed rules. Any number of servers may do so at once. */
-export interface Reviewer {
+export interface Reviewer extends Pick<Uptime, 'noteRefusal'> {
   reviewDue(): Promise<void>;
   /** For a change that its owner should see the effect of in the reply. */
   reviewNow(imeis: string[]): Promise<void>;
@@ -33,7 +33,7 @@ interface ReviewContext extends Pick<Context, 'database' | 'clock'> {
 }
 
 export async function startReviewer({ database, clock, log: logger }: ReviewContext): Promise<Reviewer> {
-  const beat = trackUptime(database.db);
+  const { beat, noteRefusal } = trackUptime(database.db);
   await beat(clock.now());
 
   async function review(lock: (db: Db, now: number) => Promise<WatchedScale[]>): Promise<number> {
@@ -72,6 +72,7 @@ export async function startReviewer({ database, clock, log: logger }: ReviewCont
   }
 
   return {
+    noteRefusal,
     reviewNow,
     async reviewDue() {
       const lockDue = (db: Db, now: number): Promise<WatchedScale[]> =>

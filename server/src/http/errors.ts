@@ -72,7 +72,7 @@ const KNOWN_ERRORS: Record<string, ApiError> = {
   FST_ERR_CTP_INVALID_JSON_BODY: new ApiError(400, 'invalid_json', 'The body is not valid JSON'),
 };
 
-function toApiError(error: FastifyError & { constraint?: string }): ApiError {
+export function toApiError(error: FastifyError & { constraint?: string }): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof DatabaseUnavailableError)
     return /no space left/i.test(String(error.cause)) ? DISK_FULL : UNAVAILABLE;

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { HOUR_MS, MINUTE_MS } from '@beehive/core/time';
@@ -63,6 +64,39 @@ test("the server's own outage is no scale's silence, and the evening report it m
   await alive.wait(1);
   expect([await alive.sent(), await dead.sent()]).toEqual([[], ['scale_silent']]);
   expect(await alive.sent('evening_report')).toHaveLength(1);
+});
+
+test("hours of reports that a full disk refused are no scale's silence", async () => {
+  const { server } = await startRestartable();
+  const [alive, dead] = [await watchHive(server), await watchHive(server)];
+  for (const hive of [alive, dead]) await hive.live([50], 0);
+  const run = (text: string) => sql.raw(text).execute(server.context.database.db);
+  await run(`create function no_room() returns trigger language plpgsql as 'begin raise disk_full; end';
+    create trigger no_room before insert on measurements execute function no_room()`);
+  for (let hour = 0; hour < 5; hour++) {
+    expect((await alive.live([50], 59)).code).toBe('disk_full');
+    await alive.wait(1);
+  }
+  await run('drop function no_room cascade');
+  await alive.live([50, 50], 60);
+  await alive.wait(59);
+  expect([await alive.sent(), await dead.sent()]).toEqual([[], []]);
+  await alive.wait(1);
+  expect([await alive.sent(), await dead.sent()]).toEqual([[], ['scale_silent']]);
+});
+
+test('when the scales of ten accounts all stop at once, silence counts from when reports get in again', async () => {
+  const { server } = await startRestartable();
+  const hives = await Promise.all(Array.from({ length: 10 }, () => watchHive(server)));
+  for (const hive of hives) await hive.live([50], 0);
+  const [dead, ...alive] = hives;
+  for (let hour = 0; hour < 5; hour++) await dead.wait(60);
+  for (let hour = 0; hour < 3; hour++) {
+    expect(await dead.sent()).toEqual([]);
+    for (const hive of alive) await hive.live([50], 0);
+    await dead.wait(60);
+  }
+  expect([await alive[0].sent(), await dead.sent()]).toEqual([[], ['scale_silent']]);
 });
 
 test.runIf(postgresUrl)('two servers on one database make each alert and evening report once', async () => {

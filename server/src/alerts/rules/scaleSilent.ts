@@ -4,7 +4,7 @@ import { isoTime } from '../../clock';
 import { isSettled, usualIntervalMs } from '../rhythm';
 import { isOpen, type Verdict, type WatchedScale } from '../watchedScale';
 
-const MISSED_REPORTS = 3;
+export const MISSED_REPORTS = 3;
 
 /**
  * Until its rhythm has settled, a scale counts as between hourly and daily. A short gap at set-up would otherwise bring
