@@ -18,16 +18,17 @@ export interface AlertRow {
 /** Collects what the rules decide for any number of scales, and writes it in at most three statements. */
 export class AlertLog {
   private readonly rows = new Map<string, AlertRow>();
-  private readonly endings: { scaleId: string; eventId: string; at: number }[] = [];
+  private readonly endings = new Map<string, { scaleId: string; eventId: string; at: number }>();
   private readonly toSend: string[] = [];
 
-  /** Adds an alert, or replaces the figures and the hold of the one with this id. */
+  /** Adds an open alert, in place of any with this id. */
   record(row: AlertRow): void {
     this.rows.set(row.id, row);
+    this.endings.delete(row.id);
   }
 
   resolve(scaleId: string, eventId: string, at: number): void {
-    this.endings.push({ scaleId, eventId, at });
+    this.endings.set(eventId, { scaleId, eventId, at });
   }
 
   send(alertId: string): void {
@@ -41,13 +42,14 @@ export class AlertLog {
         select id, "scaleId", "eventId", type, payload, from_epoch_ms("heldUntil"), ${isoTime(now)}
         from json_to_recordset(${JSON.stringify([...this.rows.values()])}::json)
           as (id uuid, "scaleId" uuid, "eventId" uuid, type text, payload jsonb, "heldUntil" float8)
-        on conflict (id) do update set payload = excluded.payload, held_until = excluded.held_until
+        on conflict (id) do update set payload = excluded.payload, held_until = excluded.held_until, resolved_at = null
       `.execute(db);
     }
-    if (this.endings.length > 0) {
+    if (this.endings.size > 0) {
       await sql`
         update alerts set resolved_at = from_epoch_ms(ending.at), held_until = null
-        from json_to_recordset(${JSON.stringify(this.endings)}::json) as ending ("scaleId" uuid, "eventId" uuid, at float8)
+        from json_to_recordset(${JSON.stringify([...this.endings.values()])}::json)
+          as ending ("scaleId" uuid, "eventId" uuid, at float8)
         where scale_id = ending."scaleId" and event_id = ending."eventId" and resolved_at is null
       `.execute(db);
     }

@@ -19,11 +19,11 @@ export function applyVerdict<Type extends ConditionType>(
     if (verdict === 'over') log.resolve(scale.id, last.eventId, at);
     return;
   }
-  const { raise: payload, isRepeat, subject } = verdict;
+  const { raise: payload, isRepeat, reopens, subject } = verdict;
   if (!isRepeat && isOpen(last)) log.resolve(scale.id, last.eventId, at);
-  const alertId = randomUUID();
+  const { alertId, raisedAt } = reopens && last ? last : { alertId: randomUUID(), raisedAt: at };
   const eventId = isRepeat && last ? last.eventId : alertId;
-  scale.memory.conditions[type] = { alertId, eventId, raisedAt: at, status: 'holds', subject, toSend: true };
+  scale.memory.conditions[type] = { alertId, eventId, raisedAt, status: 'holds', subject, toSend: true };
   log.record({ id: alertId, scaleId: scale.id, eventId, type, payload });
 }
 

@@ -45,9 +45,17 @@ export interface Condition {
   toSend: boolean;
 }
 
+interface Raise<Type extends ConditionType> {
+  raise: AlertPayload<Type>;
+  /** A further alert of the same event. */
+  isRepeat?: boolean;
+  /** No further alert: the last one is opened again, with this payload. */
+  reopens?: boolean;
+  subject?: string;
+}
+
 /** What a condition's rule makes of a reading or a moment. Null leaves things as they are. */
-export type Verdict<Type extends ConditionType> =
-  { raise: AlertPayload<Type>; isRepeat?: boolean; subject?: string } | Condition['status'] | null;
+export type Verdict<Type extends ConditionType> = Raise<Type> | Condition['status'] | null;
 
 /** Stored as JSON, so a change of shape needs a new version and a migration. */
 export interface RuleMemory {

@@ -54,6 +54,17 @@ describe('weak signal', () => {
     expect(await hive.sent()).toEqual(['weak_signal', 'weak_signal']);
     expect(await hive.warnings()).toEqual([]);
   });
+
+  test.each([
+    ['in the same batch', [-108, -90, -109], []],
+    ['in a later report', [-108, -90], [-109]],
+  ])('one that ended inside a batch is sent if it holds again %s', async (_, batch, later) => {
+    const hive = await watchHive(server);
+    await hive.scale.report(hive.past(signal(...batch), 60));
+    await hive.live(signal(...later, -111));
+    expect(await hive.alerts()).toMatchObject([{ payload: { signalDbm: -109 }, resolvedAt: null }]);
+    expect(await hive.sent()).toEqual(['weak_signal']);
+  });
 });
 
 describe('target reached', () => {
