@@ -15,8 +15,8 @@ create table scales (
   alarm_radius_m integer not null default 200,
   check_period_min integer not null default 60,
   work_pause_until timestamptz,
-  -- Readings up to this time belonged to an earlier owner.
-  readings_after timestamptz,
+  -- Readings from this time belong to earlier owners.
+  owned_by_others tstzrange not null default 'empty',
   created_at timestamptz not null,
   unique (owner_id, id),
   constraint main_scale_has_same_owner foreign key (owner_id, parent_scale_id) references scales (owner_id, id)
@@ -52,11 +52,18 @@ create table scale_status (
 create table device_keys (
   imei text primary key,
   key_hash text not null,
-  from_maker boolean not null,
-  last_owner_id uuid,
-  -- When the scale last changed hands. Its memory from before then is the earlier owner's.
-  readings_after timestamptz
+  from_maker boolean not null
 );
+
+-- A scale's memory outlives its removal, and its owner's account. This keeps it from the next owner.
+create table released_scales (
+  imei_hash bytea primary key,
+  last_owner_id uuid references users on delete set null,
+  first_used_at timestamptz not null,
+  -- The last owner's own, for when they add the scale again.
+  owned_by_others tstzrange not null
+);
+create index on released_scales (last_owner_id);
 
 -- Policies use `scale_id in (select id from visible_scales)`, which PostgreSQL hashes once per query.
 create view visible_scales as
@@ -85,6 +92,7 @@ grant select on scale_status to beehive_user;
 create policy readers on scale_status for select using (scale_id in (select id from visible_scales));
 
 alter table device_keys enable row level security;
+alter table released_scales enable row level security;
 
 create function require_role(scale uuid, owner_only boolean) returns void language plpgsql stable as $$
 declare
@@ -123,21 +131,29 @@ create function open_scale() returns trigger language plpgsql security definer s
 begin
   insert into access (user_id, scale_id, role, granted_at) values (new.owner_id, new.id, 'owner', new.created_at);
   insert into scale_status (scale_id) values (new.id);
-  update device_keys set readings_after = new.created_at where imei = new.imei and last_owner_id <> new.owner_id;
-  update scales set readings_after = k.readings_after
-  from device_keys k where scales.id = new.id and k.imei = new.imei and k.readings_after is not null;
+  update scales set owned_by_others = case when r.last_owner_id = new.owner_id then r.owned_by_others
+    else tstzrange(least(r.first_used_at, new.created_at), new.created_at, '[]') end
+  from released_scales r where scales.id = new.id and r.imei_hash = sha256(new.imei::bytea);
   return null;
 end $$;
 create trigger open_scale after insert on scales for each row execute function open_scale();
 
-create function release_device_key() returns trigger language plpgsql
+-- A scale with its maker's key works before it is added. Any other needs adding first, and one that never gave a
+-- reading may have been a wrong claim.
+create function release_scale() returns trigger language plpgsql
 security definer set search_path from current as $$
 begin
+  insert into released_scales (imei_hash, last_owner_id, first_used_at, owned_by_others)
+  select sha256(old.imei::bytea), (select id from users where id = old.owner_id),
+    case when from_maker then 'epoch' else old.created_at end, old.owned_by_others
+  from device_keys, scale_status
+  where imei = old.imei and scale_id = old.id and (from_maker or latest_at is not null)
+  on conflict (imei_hash) do update
+  set last_owner_id = excluded.last_owner_id, owned_by_others = excluded.owned_by_others;
   delete from device_keys where imei = old.imei and not from_maker;
-  update device_keys set last_owner_id = old.owner_id where imei = old.imei;
   return old;
 end $$;
-create trigger release_key before delete on scales for each row execute function release_device_key();
+create trigger release_scale before delete on scales for each row execute function release_scale();
 
 -- Gives the owner's scale a new key, unless its maker registered one.
 create function set_device_key(scale uuid, new_hash text) returns boolean language plpgsql

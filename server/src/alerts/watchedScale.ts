@@ -77,7 +77,7 @@ export interface WatchedScale {
   readonly id: string;
   readonly imei: string;
   readonly keyHash: string | null;
-  readonly readingsAfter: number | null;
+  readonly ownedByOthers: { from: number; to: number } | null;
   readonly utcOffsetMs: number;
   readonly tareG: number;
   readonly targetG: number | null;

@@ -14,24 +14,26 @@ export interface SortedReadings {
 }
 
 /** A scale remembers 30 days, and must not hand them to its next owner. */
-function withoutEarlierOwners(checked: CheckedReadings, readingsAfter: number | null): CheckedReadings {
-  if (readingsAfter === null) return checked;
-  const reason = `measuredAt is not after ${isoTime(readingsAfter)}, when the scale had another owner`;
+function withoutEarlierOwners(checked: CheckedReadings, { ownedByOthers }: WatchedScale): CheckedReadings {
+  if (ownedByOthers === null) return checked;
+  const { from, to } = ownedByOthers;
+  const reason = `measuredAt is not after ${isoTime(to)}, when the scale had another owner`;
   const wasRejected = new Set(checked.rejected.map(({ index }) => index));
   const rejected = [...checked.rejected];
   let index = -1;
   const accepted = checked.accepted.filter(({ at }) => {
     do index++;
     while (wasRejected.has(index));
-    if (at <= readingsAfter) rejected.push({ index, reason });
-    return at > readingsAfter;
+    const isTheirs = at >= from && at <= to;
+    if (isTheirs) rejected.push({ index, reason });
+    return !isTheirs;
   });
   return { ...checked, accepted, rejected: rejected.sort((a, b) => a.index - b.index) };
 }
 
 /** Puts an upload's readings in time order. Of two with one time, the first sent is kept. */
 export function sortReadings(checked: CheckedReadings, scale: WatchedScale): SortedReadings {
-  const { accepted, rejected, stampedByServer } = withoutEarlierOwners(checked, scale.readingsAfter);
+  const { accepted, rejected, stampedByServer } = withoutEarlierOwners(checked, scale);
   const latestAt = scale.latestAt ?? 0;
   // A reading with no time of its own is always a new one, even in the same millisecond as the last.
   const readings = accepted

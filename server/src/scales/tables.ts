@@ -12,7 +12,6 @@ export interface ScalesTable extends Defaulted {
   homeLat: number | null;
   homeLon: number | null;
   workPauseUntil: string | null;
-  readingsAfter: string | null;
   createdAt: string;
 }
 

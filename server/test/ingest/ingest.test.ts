@@ -213,6 +213,34 @@ describe('refusals', () => {
       rejected: [{ index: 0 }],
     });
   });
+
+  test.each(['scale', 'account'])(
+    "with any other key too, a buyer gets neither the seller's readings nor their apiary, after the %s was removed",
+    async (removed) => {
+      const seller = await watchHive(server);
+      const atSellers = [50, 51].map((grossKg) => ({ grossKg, lat: 46, lon: 14 }));
+      await seller.live(atSellers);
+      const memory = seller.past(atSellers);
+      await seller.user.delete(removed === 'scale' ? seller.scale.path : '/me');
+      const buyer = await watchHive(server, { imei: seller.scale.imei });
+      const { body } = await buyer.user.post(`${buyer.scale.path}/backfill`, { readings: memory });
+      expect(body).toMatchObject({ stored: 0, rejected: [{ index: 0 }, { index: 1 }] });
+      await buyer.live([{ lat: 47, lon: 15 }]);
+      expect(await buyer.card()).toMatchObject({ homeLat: 47, openAlerts: [] });
+    },
+  );
+
+  test('an owner keeps their own history when they add a scale again, also after a wrong claim', async () => {
+    const owner = await watchHive(server);
+    const { imei, path } = owner.scale;
+    await owner.live([50]);
+    await owner.user.delete(path);
+    const claimant = await watchHive(server, { imei });
+    server.clock.advance(5 * MINUTE_MS);
+    await claimant.user.delete(claimant.scale.path);
+    const again = await owner.user.addScale({ imei });
+    expect((await again.report(owner.past([50, 51]))).body.stored).toBe(2);
+  });
 });
 
 test('an upload that the database refuses leaves nothing behind and does not fail its group', async () => {
