@@ -33,6 +33,11 @@ function isTooIntricate(json: string): boolean {
 /** Modems and curl label JSON in many ways, and clients send an empty body with actions that need none. */
 export function readBodiesAsJson(app: App): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addHook('onRequest', ({ headers }, _reply, done) => {
+    // Fastify refuses a label that it cannot read before it looks for a parser.
+    if ('content-type' in headers) headers['content-type'] = 'application/json';
+    done();
+  });
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (request, body, done) => {
     const json = body.toString();

@@ -122,6 +122,19 @@ describe('readings', () => {
   });
 });
 
+test.each(['', 'json', 'text/plain', 'application/json charset=utf-8'])(
+  'a report labelled "%s" is stored',
+  async (label) => {
+    const { scale } = await watchHive(server);
+    await fetch(`${server.url}/ingest`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${scale.deviceKey}`, 'content-type': label },
+      body: JSON.stringify({ imei: scale.imei, readings: [{ grossKg: 50 }] }),
+    });
+    expect(await gramsOf(scale)).toEqual([50_000]);
+  },
+);
+
 describe('refusals', () => {
   const readings = [{ grossKg: 50 }];
 
