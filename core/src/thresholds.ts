@@ -6,3 +6,5 @@ export const LOCK_POSITION_MAX_FIX_AGE_MIN = 30;
 export const FIRMWARE_MIN_BATTERY_PCT = 30;
 export const WORK_PAUSE_HOURS = 3;
 export const MINUTE_RESOLUTION_MAX_DAYS = 7;
+/** A day whose last reading is this long before its cut-off says so. */
+export const DAY_CUT_SHORT_HOURS = 3;

@@ -41,6 +41,8 @@ const payloadSchemas = {
   evening_report: z.object({
     ...when,
     day: daySchema,
+    /** The reading that the figures are from. */
+    lastReadingAt: instantSchema.nullable(),
     netKg: z.number().nullable(),
     yieldKg: z.number().nullable(),
     /** How many days `yieldKg` covers: more than one after a gap. */

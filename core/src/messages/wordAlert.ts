@@ -1,6 +1,8 @@
 import type { Alert, AlertEvent } from '../api/alert';
 import { formatterFor } from '../format';
 import type { Language } from '../languages';
+import { DAY_CUT_SHORT_HOURS } from '../thresholds';
+import { HOUR_MS } from '../time';
 import { fill, textsFor } from './texts';
 
 export type NamedAlert = AlertEvent & Pick<Alert, 'scaleName' | 'utcOffsetMin'>;
@@ -47,7 +49,7 @@ function wordDetail(alert: NamedAlert, language: Language, now: number): string 
     case 'sim_expiry':
       return say(texts.sim, { day: day(alert.payload.simExpiresAt, 'date') });
     case 'evening_report': {
-      const { netKg, yieldKg, daysCovered, tempInC, tempOutC } = alert.payload;
+      const { measuredAt, lastReadingAt, netKg, yieldKg, daysCovered, tempInC, tempOutC } = alert.payload;
       if (netKg === null) return say(texts.eveningWithoutReading);
       const days = daysCovered ?? 1;
       const yieldText = days > 1 ? texts.eveningYieldAfterGap : texts.eveningYield;
@@ -56,6 +58,9 @@ function wordDetail(alert: NamedAlert, language: Language, now: number): string 
         yieldKg !== null && say(yieldText, { yield: signed(yieldKg), days: number(days, 0) }),
         tempInC !== null && say(texts.eveningInside, { degrees: number(tempInC) }),
         tempOutC !== null && say(texts.eveningOutside, { degrees: number(tempOutC) }),
+        lastReadingAt &&
+          Date.parse(measuredAt) - Date.parse(lastReadingAt) > DAY_CUT_SHORT_HOURS * HOUR_MS &&
+          say(texts.eveningCutShort, { time: dayAndTime(lastReadingAt, alert.utcOffsetMin, now) }),
       ];
       return say(texts.evening, { figures: figures.filter(Boolean).join(', ') });
     }

@@ -34,8 +34,9 @@ export async function makeEveningReports(
     ) m on true
     where t.scale_id = s.id and s.id = any(${[...due.keys()]}::uuid[])
     returning s.id, epoch_ms(t.evening_due_at) as next_at, json_build_object(
-      'measuredAt', iso_time(y.cutoff_at), 'day', day, 'netKg', y.net_kg, 'yieldKg', y.yield_kg,
-      'daysCovered', y.days_covered, 'tempInC', m.temp_in_c, 'tempOutC', m.temp_out_c) as payload
+      'measuredAt', iso_time(y.cutoff_at), 'day', day, 'lastReadingAt', iso_time(y.measured_at),
+      'netKg', y.net_kg, 'yieldKg', y.yield_kg, 'daysCovered', y.days_covered,
+      'tempInC', m.temp_in_c, 'tempOutC', m.temp_out_c) as payload
   `.execute(db);
 
   for (const { id: scaleId, nextAt, payload } of rows) {

@@ -160,6 +160,17 @@ describe('evening report', () => {
     expect(await hive.sent('evening_report')).toHaveLength(1);
   });
 
+  test.each([
+    ['16:59', /^Linden meadow: net 50\.0 kg, last reading Wed,? 10 Jun, 16:59\. /],
+    ['17:00', /^Linden meadow: net 50\.0 kg\. /],
+  ])("says whether a last reading at %s is too early to be the evening's", async (time, words) => {
+    const hive = await watchHive(server);
+    server.clock.set(`2026-06-10T${time}:00Z`);
+    await hive.scale.report([{ grossKg: 50 }]);
+    await goTo('2026-06-10T20:00:00Z');
+    expect((await hive.lastPush('evening_report'))[0]).toMatch(words);
+  });
+
   test('waits for the reading of a scale that reports on the hour, but only for five minutes', async () => {
     server.clock.set('2026-06-10T17:00:04Z');
     const [prompt, dead] = [await watchHive(server), await watchHive(server)];

@@ -6,6 +6,7 @@ import { styled } from 'styled-components/native';
 
 import type { DayYield } from '@beehive/core/api/yield';
 import { localDay } from '@beehive/core/localDay';
+import { DAY_CUT_SHORT_HOURS } from '@beehive/core/thresholds';
 import { addDays, HOUR_MS } from '@beehive/core/time';
 import { yieldTone } from 'App/Components/Figures';
 import { Fill, Inline } from 'App/Components/Layout';
@@ -15,9 +16,6 @@ import { Touchable } from 'App/Components/Touchable';
 import { NO_VALUE, useFormat } from 'App/Hooks/useFormat';
 import { changeChartView } from 'App/Queries/chartView';
 import { color, sizes, space } from 'App/Theme';
-
-/** A day whose last reading is this long before its cut-off, or before now, says so. */
-const CUT_SHORT_MS = 3 * HOUR_MS;
 
 interface LogProps {
   scaleId: string;
@@ -49,7 +47,7 @@ function useNotes(entry: DayYield, now: number): string {
   const notes = [
     yieldKg === null && t('week.firstDay'),
     daysCovered !== null && daysCovered > 1 && t('week.covers', { count: daysCovered }),
-    Math.min(now, cutoffAt) - readAt > CUT_SHORT_MS
+    Math.min(now, cutoffAt) - readAt > DAY_CUT_SHORT_HOURS * HOUR_MS
       ? t('week.lastReading', { time: format.localTime(readAt, utcOffsetMin, timeStyle) })
       : now < cutoffAt && yieldKg !== null && t('week.soFar'),
     stepKg !== null && t(stepKg > 0 ? 'week.added' : 'week.removed', { weight: format.kg(Math.abs(stepKg)) }),
