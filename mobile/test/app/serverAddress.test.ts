@@ -16,3 +16,12 @@ test.each(['', 'https://', 'ftp://example.org', 'anna@example.org', 'two words',
     expect(serverAddressSchema.safeParse(typed).success).toBe(false);
   },
 );
+
+test('a release build takes only https', () => {
+  const build = jest.replaceProperty(globalThis as any, '__DEV__', false);
+  const isTaken = ['http://192.168.1.20', '192.168.1.20'].map(
+    (typed) => serverAddressSchema.safeParse(typed).success,
+  );
+  build.restore();
+  expect(isTaken).toEqual([false, true]);
+});

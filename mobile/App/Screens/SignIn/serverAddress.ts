@@ -8,4 +8,6 @@ export const serverAddressSchema = z
   .trim()
   .toLowerCase()
   .regex(ORIGIN)
-  .transform((typed) => typed.replace(ORIGIN, (_all, scheme = 'https', host) => `${scheme}://${host}`));
+  .transform((typed) => typed.replace(ORIGIN, (_all, scheme = 'https', host) => `${scheme}://${host}`))
+  // Before version 17, iOS itself lets plain HTTP through to an IP address.
+  .refine((origin) => __DEV__ || origin.startsWith('https:'));
