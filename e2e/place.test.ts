@@ -37,6 +37,15 @@ test('the owner silences the alarm, and locks the new position only while its fi
   await seeValue(page, 'Distance from home', '0 m');
 });
 
+test('a silenced scale that is still away says so on its card', async () => {
+  const { page } = await openAt('location', [46, 46.01]);
+  await press(page, 'Silence alarm');
+  await see(page, /^Silenced/);
+  await page.goto(`${server.url}/app/scales`);
+  await see(page, 'Outside the alarm radius');
+  expect(await page.getByRole('button', { name: '50.0' }).innerText()).not.toContain('Scale moved');
+});
+
 test('a siren that sounds on after the scale is back can still be silenced', async () => {
   const { scale, page } = await openAt('settings', [47, 47.01, 47]);
   await see(page, /^No alarm at present/);

@@ -1,3 +1,4 @@
+import type { Scale } from '@beehive/core/api/scale';
 import { distanceM, type Position } from '@beehive/core/distance';
 import type { ColorName } from 'App/Theme';
 
@@ -26,6 +27,16 @@ const MARGIN = 1.6;
 /** From −180 to 180, so that neighbours across the date line stay neighbours. */
 export function wrapLongitude(degrees: number): number {
   return degrees - 360 * Math.round(degrees / 360);
+}
+
+/** Null for a scale with no fix yet. */
+export function sceneOf({
+  lastFix: current,
+  homeLat: lat,
+  homeLon: lon,
+  alarmRadiusM: radiusM,
+}: Scale): Scene | null {
+  return current && { current, home: lat === null || lon === null ? undefined : { lat, lon, radiusM } };
 }
 
 export function isAway({ current, home }: Scene): boolean {

@@ -7,7 +7,7 @@ import { Page } from 'App/Components/Page';
 import { Panel, ValueRow } from 'App/Components/Panel';
 import { PinMap } from 'App/Components/PinMap/PinMap';
 import { PositionLine } from 'App/Components/PinMap/PositionLine';
-import { currentTone, isAway } from 'App/Components/PinMap/scene';
+import { currentTone, isAway, sceneOf } from 'App/Components/PinMap/scene';
 import { EmptyState } from 'App/Components/States';
 import { Text } from 'App/Components/Text';
 import { useFormat } from 'App/Hooks/useFormat';
@@ -22,12 +22,13 @@ export function LocationScreen({ scale }: ScaleProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const { lastFix: current, homeLat, homeLon, alarmRadiusM: radiusM } = scale;
+  const { lastFix: current } = scale;
+  const scene = sceneOf(scale);
   const refresh = (): Promise<void> => refreshScales(scale.id);
 
   const alarmSettings = (
     <>
-      <ValueRow name={t('location.radius')} value={format.metres(radiusM)} />
+      <ValueRow name={t('location.radius')} value={format.metres(scale.alarmRadiusM)} />
       <ValueRow
         name={t('location.checkPeriod')}
         value={t('location.minutes', { minutes: format.number(scale.checkPeriodMin, 0) })}
@@ -35,7 +36,7 @@ export function LocationScreen({ scale }: ScaleProps): ReactElement {
     </>
   );
 
-  if (!current) {
+  if (!current || !scene) {
     return (
       <Page onRefresh={refresh}>
         <EmptyState icon="map-marker-off-outline" title={t('location.none')} hint={t('location.noneHint')} />
@@ -44,8 +45,7 @@ export function LocationScreen({ scale }: ScaleProps): ReactElement {
     );
   }
 
-  const home = homeLat === null || homeLon === null ? undefined : { lat: homeLat, lon: homeLon, radiusM };
-  const scene = { current, home };
+  const { home } = scene;
   const away = isAway(scene);
   const distance = format.metres(home && distanceM(home, current));
   const isOwner = scale.role === 'owner';
