@@ -160,6 +160,34 @@ test.each(['stays open', 'is restarted'])(
   },
 );
 
+test('a Week that was never opened is there with no network, and agrees with the card', async () => {
+  const { scale, page } = await openWithScale({ serviceWorkers: 'allow' });
+  await saved(page).toMatch(/\WyieldKg\W+1\.2/);
+  await scale.report([{ grossKg: 55.9 }]);
+  await nextPoll(page);
+  await saved(page).toMatch(/\WyieldKg\W+1\.7/);
+  await restartOffline(page);
+
+  await press(page, 'Linden meadow');
+  await openTab(page, 'Week');
+  expect(await page.getByTestId('log:2026-06-10').innerText()).toContain('+1.7');
+});
+
+test('on a weak signal, a saved Week says its age and a saved "No alerts" gives way', async () => {
+  const { scale, page } = await openWithScale();
+  await press(page, 'Alerts');
+  await see(page, 'No alerts');
+  await saved(page).toContain('cutoffAt');
+  await page.route(/\d\/(alerts|scales\/.*\/yield)/, () => {});
+  await scale.report([{ grossKg: 49.4 }]);
+  await nextPoll(page);
+  await page.getByText('No alerts').waitFor({ state: 'detached' });
+
+  await page.goto(`${server.url}/app${scale.path}/week`);
+  await see(page, /^Refreshing\. This is from Wed,? 10 Jun, 12:0\d\.$/);
+  expect(await page.getByTestId('log:2026-06-10').innerText()).toContain('+1.2');
+});
+
 test('Week and the last chart open with no network', async () => {
   const { page } = await openWithScale({ serviceWorkers: 'allow' });
   await press(page, 'Linden meadow');

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 
 import { imeiFromSerial } from '@beehive/core/imei';
 import { DAY_MS, MINUTE_MS } from '@beehive/core/time';
+import { shareWith } from '@beehive/server/testing/sharing';
 import { httpClient } from '@beehive/server/testing/testServer';
 
 import { accessibilityFaults, openPortal, openTab, press, see, seeValue } from './support/portal';
@@ -91,6 +92,24 @@ test('Now shows zero as a value and a missing sensor as a dash', async () => {
   await seeValue(page, 'Humidity', '58%');
   await see(page, "Today's yield: –");
   expect(await accessibilityFaults(page)).toEqual([]);
+});
+
+test('Now gives a reading from before the clocks changed the hour that it had then', async () => {
+  const user = await server.signIn();
+  const scale = await user.addScale({ timeZone: 'Europe/Paris' });
+  await scale.report([{ measuredAt: '2026-01-10T12:00:00Z', grossKg: 40 }]);
+  const page = await openPortal(server, { user, path: `${scale.path}/now` });
+
+  expect(await (await see(page, /^Linden meadow · /)).innerText()).toMatch(/10 Jan, 13:00$/);
+});
+
+test('a long name with no space leaves the Shared badge on the screen', async () => {
+  const [owner, user] = [await server.signIn(), await server.signIn()];
+  await shareWith(owner, await owner.addScale({ name: 'Bienenstand_Waldrand_Nord_Volk_12' }), user);
+  const page = await openPortal(server, { user, viewport: { width: 320, height: 568 } });
+
+  const { x, width } = await (await see(page, 'Shared')).boundingBox();
+  expect(x + width).toBeLessThan(300);
 });
 
 test("adds a scale in the phone's zone, with a key that works and is saved nowhere", async () => {

@@ -74,7 +74,8 @@ export const scaleSchema = z.object({
   lastReportAt: instantSchema.nullable(),
   /** When `latest` stops being a current figure, going by how often this scale reports. */
   staleAt: instantSchema.nullable(),
-  latest: measurementSchema.nullable(),
+  /** With the scale's offset at that time, which a clock change since may have altered. */
+  latest: measurementSchema.extend({ utcOffsetMin: z.number() }).nullable(),
   todayYieldKg: z.number().nullable(),
   /** How many days `todayYieldKg` covers: more than one after a gap. */
   todayYieldDays: z.number().nullable(),

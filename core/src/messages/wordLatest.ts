@@ -5,7 +5,7 @@ import { formatterFor } from '../format';
 import type { Language } from '../languages';
 import { fill, textsFor } from './texts';
 
-export type ScaleNow = Pick<Scale, 'latest' | 'lastFix' | 'homeLat' | 'homeLon' | 'utcOffsetMin'>;
+export type ScaleNow = Pick<Scale, 'latest' | 'lastFix' | 'homeLat' | 'homeLon'>;
 
 interface Change {
   was: number;
@@ -13,20 +13,24 @@ interface Change {
   unit: string;
   decimals?: number;
   measuredAt: string;
+  utcOffsetMin: number;
 }
 
 function changeSince({ type, payload }: AlertEvent, scale: ScaleNow): Change | null {
   const { latest, lastFix, homeLat: lat, homeLon: lon } = scale;
-  if (type === 'moved' && lastFix && lat !== null && lon !== null) {
-    const is = distanceM({ lat, lon }, lastFix);
-    return { was: payload.distanceM, is, unit: ' m', measuredAt: lastFix.measuredAt };
-  }
   if (!latest) return null;
-  const { grossKg, batteryPct, measuredAt } = latest;
   if (type === 'sudden_loss' || type === 'gradual_loss')
-    return { was: payload.toKg, is: grossKg, unit: ' kg', decimals: 1, measuredAt };
-  if (type === 'low_battery' && batteryPct !== null)
-    return { was: payload.batteryPct, is: batteryPct, unit: '%', measuredAt };
+    return { ...latest, was: payload.toKg, is: latest.grossKg, unit: ' kg', decimals: 1 };
+  if (type === 'low_battery' && latest.batteryPct !== null)
+    return { ...latest, was: payload.batteryPct, is: latest.batteryPct, unit: '%' };
+  if (type === 'moved' && lastFix && lat !== null && lon !== null)
+    return {
+      ...latest,
+      ...lastFix,
+      was: payload.distanceM,
+      is: distanceM({ lat, lon }, lastFix),
+      unit: ' m',
+    };
   return null;
 }
 
@@ -42,11 +46,11 @@ export function wordLatest(
 ): string | null {
   const change = changeSince(alert, scale);
   if (!change || Date.parse(change.measuredAt) <= Date.parse(alert.payload.measuredAt)) return null;
-  const { was, is, unit, decimals = 0, measuredAt } = change;
+  const { was, is, unit, decimals = 0, measuredAt, utcOffsetMin } = change;
   const { number, dayAndTime } = formatterFor(language);
   if (number(is, decimals) === number(was, decimals)) return null;
   return fill(textsFor(language).latest, {
     figure: number(is, decimals) + unit,
-    time: dayAndTime(measuredAt, scale.utcOffsetMin, now),
+    time: dayAndTime(measuredAt, utcOffsetMin, now),
   });
 }

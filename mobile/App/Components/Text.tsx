@@ -14,8 +14,10 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
+// Without the minimum width, a browser lets a long word push its neighbours off the screen.
 const Face = styled.Text<{ $size: number; $tone: ColorName; $bold: boolean; $align: string }>`
   flex-shrink: 1;
+  min-width: 0px;
   font-family: ${({ $bold }) => ($bold ? fonts.bold : fonts.regular)};
   font-size: ${({ $size }) => $size}px;
   line-height: ${({ $size }) => Math.round($size * ($size > fontSizes.heading ? 1.2 : 1.35))}px;

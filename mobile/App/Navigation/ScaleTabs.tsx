@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useLayoutEffect } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect } from 'react';
 
+import { saveWeek } from 'App/Queries/weeks';
 import { ChartScreen } from 'App/Screens/Chart/ChartScreen';
 import { LocationScreen } from 'App/Screens/Location/LocationScreen';
 import { NowScreen } from 'App/Screens/Now/NowScreen';
@@ -18,6 +19,7 @@ export function ScaleTabs({ scale }: ScaleProps): ReactElement {
   const navigation = useNavigation();
 
   useLayoutEffect(() => navigation.setOptions({ title: scale.name }), [navigation, scale.name]);
+  useEffect(() => void saveWeek(scale), [scale]);
 
   return (
     <Tabs.Navigator

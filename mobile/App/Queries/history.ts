@@ -4,7 +4,6 @@ import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } fr
 import type { Alert, AlertType } from '@beehive/core/api/alert';
 import type { Scale } from '@beehive/core/api/scale';
 import type { Point, Resolution, Series } from '@beehive/core/api/series';
-import type { DayYield } from '@beehive/core/api/yield';
 import { safeFileName } from '@beehive/core/fileName';
 import { addDays, DAY_MS, SECOND_MS } from '@beehive/core/time';
 import { shareDownload } from 'App/Services/files';
@@ -48,18 +47,8 @@ export function daysOf(range: ChartRange, today: string): DayRange {
     : range;
 }
 
-// The keys below name a preset or "this week" rather than their dates, so that the saved copy is found on a later
-// day. A tab that is out of sight fetches nothing.
-
-/** The seven days up to `lastDay`, or up to today. */
-export function useWeek(scaleId: string, lastDay: string | null): UseQueryResult<DayYield[]> {
-  return useQuery({
-    queryKey: ['scale', scaleId, 'week', lastDay],
-    queryFn: async ({ signal }) =>
-      (await http.get<DayYield[]>(`/scales/${scaleId}/yield`, { params: { to: lastDay }, signal })).data,
-    subscribed: useIsFocused(),
-  });
-}
+// The keys below name a preset rather than its dates, so that the saved copy is found on a later day.
+// A tab that is out of sight fetches nothing.
 
 export function useSeries(
   { id, today }: Scale,

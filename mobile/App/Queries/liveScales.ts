@@ -7,6 +7,7 @@ import { SECOND_MS } from '@beehive/core/time';
 import { dropForeignAlerts } from './alerts';
 import { queryClient } from './client';
 import { scalesQuery } from './scales';
+import { useWeeksSaved } from './weeks';
 
 const POLL_MS = 15 * SECOND_MS;
 
@@ -29,6 +30,7 @@ function followList(before: Scale[], after: Scale[]): void {
 export function useLiveScales(): void {
   const { data: scales } = useQuery({ ...scalesQuery, refetchInterval: POLL_MS, refetchOnMount: 'always' });
   const previous = useRef(scales);
+  useWeeksSaved(scales);
 
   useEffect(() => {
     if (!scales) return;

@@ -62,7 +62,7 @@ export async function claimMessages(
       ) end as alert,
       (
         select json_build_object('latest', ${latestJson}, 'lastFix', ${lastFixJson}, 'homeLat', s.home_lat,
-          'homeLon', s.home_lon, 'utcOffsetMin', utc_offset_min(t.latest_at, s.time_zone))
+          'homeLon', s.home_lon)
         from scales s join scale_status t on t.scale_id = s.id
         where s.id = alerts.scale_id and event_id is not null and resolved_at is null
       ) as scale_now,

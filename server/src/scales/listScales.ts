@@ -13,7 +13,7 @@ export const latestJson = sql<Scale['latest']>`(
   select json_build_object(
     'measuredAt', iso_time(m.measured_at), 'grossKg', m.gross_g * 0.001, 'netKg', m.gross_g * 0.001 - s.tare_kg,
     'tempInC', m.temp_in_c, 'tempOutC', m.temp_out_c, 'humidityPct', m.humidity_pct,
-    'batteryPct', m.battery_pct, 'signalDbm', m.signal_dbm)
+    'batteryPct', m.battery_pct, 'signalDbm', m.signal_dbm, 'utcOffsetMin', utc_offset_min(m.measured_at, s.time_zone))
   from measurements m where m.scale_id = s.id and m.measured_at = t.latest_at)`;
 
 /** The caller's scales, their own first, or only the one named. Run it under `asUser`. */

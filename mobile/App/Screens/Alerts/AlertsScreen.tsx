@@ -7,7 +7,7 @@ import { ActionButton } from 'App/Components/ActionButton';
 import { Stack } from 'App/Components/Layout';
 import { ListPage } from 'App/Components/Page';
 import { SectionLabel } from 'App/Components/Panel';
-import { RefreshFailure } from 'App/Components/RefreshFailure';
+import { RefreshNote } from 'App/Components/RefreshNote';
 import { EmptyState, ErrorNote, QueryState } from 'App/Components/States';
 import { useNow } from 'App/Hooks/useNow';
 import { useOnline } from 'App/Hooks/useOnline';
@@ -48,7 +48,7 @@ export function AlertsScreen({ navigation, route }: ScreenProps<'Alerts'>): Reac
   const header = (
     <Stack>
       <PermissionNotice brief />
-      <RefreshFailure query={query} />
+      <RefreshNote query={query} />
       {scaleName ? <SectionLabel>{scaleName}</SectionLabel> : null}
       {open.map((card) => (
         <OpenAlertCard key={card.alert.id} {...card} now={now} />
@@ -56,8 +56,12 @@ export function AlertsScreen({ navigation, route }: ScreenProps<'Alerts'>): Reac
     </Stack>
   );
 
+  // A saved answer of "no alerts" is outdated once a card shows one.
+  const isOutdated = scales?.some(
+    ({ id, openAlerts }) => openAlerts.length > 0 && (!scaleId || id === scaleId),
+  );
   const empty = (
-    <QueryState query={query}>
+    <QueryState query={isOutdated ? { ...query, data: undefined } : query}>
       {() => (
         <EmptyState icon="bell-check-outline" title={t('alerts.empty')} hint={t('alerts.emptyHint')}>
           <ActionButton

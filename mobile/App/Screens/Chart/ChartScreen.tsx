@@ -9,7 +9,7 @@ import { addDays, daysBetween } from '@beehive/core/time';
 import { Stack } from 'App/Components/Layout';
 import { NoReadingsInRange, NoReadingsYet } from 'App/Components/NoReadings';
 import { Page } from 'App/Components/Page';
-import { RefreshFailure } from 'App/Components/RefreshFailure';
+import { RefreshNote } from 'App/Components/RefreshNote';
 import { Segmented } from 'App/Components/Segmented';
 import { EmptyState, QueryState } from 'App/Components/States';
 import { Text } from 'App/Components/Text';
@@ -69,7 +69,7 @@ export function ChartScreen({ scale }: ScaleProps): ReactElement {
     );
   }
 
-  const latestDay = localDay(Date.parse(scale.latest.measuredAt), scale.utcOffsetMin);
+  const latestDay = localDay(Date.parse(scale.latest.measuredAt), scale.latest.utcOffsetMin);
   const showLatest = (): void =>
     changeChartView(scale.id, { range: { from: addDays(latestDay, 1 - WEEK_DAYS), to: latestDay } });
 
@@ -81,7 +81,7 @@ export function ChartScreen({ scale }: ScaleProps): ReactElement {
         value={metric}
         onChange={(value) => changeChartView(scale.id, { metric: value })}
       />
-      <RefreshFailure query={query} />
+      <RefreshNote query={query} />
       <Stage>
         <QueryState query={query}>
           {(loaded) =>

@@ -97,7 +97,7 @@ export function NowCard({ scale, freshness, now }: NowCardProps): ReactElement {
       <DeviceStatus latest={latest} freshness={freshness} now={now} />
       {/* The card is also shared as a picture, which has to say of what and when it is. */}
       <Text variant="small" tone="muted" align="center">
-        {scale.name} · {format.scaleTime(latest.measuredAt, scale.utcOffsetMin)}
+        {scale.name} · {format.scaleTime(latest.measuredAt, latest.utcOffsetMin)}
       </Text>
     </Panel>
   );

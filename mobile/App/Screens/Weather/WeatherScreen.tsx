@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Forecast } from '@beehive/core/api/weather';
+import { localDay } from '@beehive/core/localDay';
 import { CreditLink } from 'App/Components/CreditLink';
 import { Notice } from 'App/Components/Notice';
 import { Page } from 'App/Components/Page';
 import { PinMap } from 'App/Components/PinMap/PinMap';
 import { PositionLine } from 'App/Components/PinMap/PositionLine';
 import { EmptyState, ErrorNote, QueryState } from 'App/Components/States';
+import { useNow } from 'App/Hooks/useNow';
 import type { ScaleProps } from 'App/Navigation/routes';
 import { refreshScales } from 'App/Queries/scales';
 import { useForecast } from 'App/Queries/weather';
@@ -18,6 +20,7 @@ import { ForecastRow } from './ForecastRow';
 
 export function WeatherScreen({ scale }: ScaleProps): ReactElement {
   const { t } = useTranslation();
+  const now = useNow();
   const query = useForecast(scale.id);
   const { lastFix } = scale;
   const refresh = (): Promise<void> => refreshScales(scale.id);
@@ -31,7 +34,7 @@ export function WeatherScreen({ scale }: ScaleProps): ReactElement {
   }
 
   // A saved forecast can outlive its days.
-  const days = query.data?.days.filter(({ day }) => day >= scale.today);
+  const days = query.data?.days.filter(({ day }) => day >= localDay(now, scale.utcOffsetMin));
   const forecast = query.data && days?.length ? { ...query.data, days } : undefined;
   const hasNoProvider = query.error instanceof ApiError && query.error.code === 'no_weather_provider';
   const isOutOfDays = !forecast && query.isSuccess && query.fetchStatus === 'idle';

@@ -8,14 +8,14 @@ import { IconButton } from 'App/Components/IconButton';
 import { Inline } from 'App/Components/Layout';
 import { NoReadingsInRange, NoReadingsYet } from 'App/Components/NoReadings';
 import { Page } from 'App/Components/Page';
-import { RefreshFailure } from 'App/Components/RefreshFailure';
+import { RefreshNote } from 'App/Components/RefreshNote';
 import { QueryState } from 'App/Components/States';
 import { Text } from 'App/Components/Text';
 import { useDaySpanText } from 'App/Hooks/useDaySpanText';
 import { useNow } from 'App/Hooks/useNow';
 import type { ScaleProps } from 'App/Navigation/routes';
-import { useWeek } from 'App/Queries/history';
 import { refreshScales } from 'App/Queries/scales';
+import { useWeek } from 'App/Queries/weeks';
 
 import { DailyLog } from './DailyLog';
 import { ExportCsvRow } from './ExportCsvRow';
@@ -43,7 +43,7 @@ export function WeekScreen({ scale }: ScaleProps): ReactElement {
     );
   }
 
-  const latestDay = localDay(Date.parse(scale.latest.measuredAt), scale.utcOffsetMin);
+  const latestDay = localDay(Date.parse(scale.latest.measuredAt), scale.latest.utcOffsetMin);
   const latestWeek = Math.max(0, Math.floor(daysBetween(latestDay, scale.today) / WEEK_DAYS));
 
   return (
@@ -65,7 +65,7 @@ export function WeekScreen({ scale }: ScaleProps): ReactElement {
           onPress={() => setWeeksBack(weeksBack - 1)}
         />
       </Inline>
-      <RefreshFailure query={week} />
+      <RefreshNote query={week} />
       <QueryState query={week}>
         {(days) =>
           weeksBack !== latestWeek && days.every(({ netKg }) => netKg === null) ? (
