@@ -6,7 +6,7 @@ export type Weighing = [at: number, grams: number];
 const WHOLE_SHARE = 0.75;
 
 interface Disturbance {
-  /** The weight an hour before the first step, which a box lifted off in smaller pieces has not yet changed. */
+  /** The weight up to an hour before `beforeG`, or else the one before it. */
   calmG: number;
   beforeG: number;
   afterG: number;
@@ -31,8 +31,8 @@ function findDisturbances(weighings: Weighing[], thresholdG: number): Disturbanc
       last.settledG = grams;
       if (isStep) Object.assign(last, { afterG: grams, endedAt: at });
     } else if (isStep) {
-      const calm = weighings.findLast(([earlier]) => hoursBetween(earlier, previousAt) >= 1) ?? weighings[0];
-      const calmG = calm?.[1] ?? previousG;
+      const hourBefore = weighings.findIndex(([earlier]) => hoursBetween(earlier, previousAt) <= 1);
+      const calmG = weighings[Math.min(hourBefore, index - 2)]?.[1] ?? previousG;
       found.push({ calmG, beforeG: previousG, afterG: grams, endedAt: at, settledG: grams });
     } else if (last?.endedAt === previousAt) last.settledG = grams;
   });
