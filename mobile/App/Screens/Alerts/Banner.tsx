@@ -72,7 +72,7 @@ export function Banner({ message, others, onPress, onClose }: BannerProps): Reac
               <Text tone="page" bold numberOfLines={2}>
                 {title}
               </Text>
-              <Text tone="page" variant="small" numberOfLines={4}>
+              <Text tone="page" variant="small" numberOfLines={6}>
                 {body}
               </Text>
               {others > 0 && (
