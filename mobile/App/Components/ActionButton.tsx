@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import { type ColorName, sizes, space } from 'App/Theme';
@@ -27,6 +27,7 @@ interface ActionButtonProps {
   disabled?: boolean;
   /** Shows a spinner and takes no second press. */
   busy?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 const Frame = styled(Touchable)<{ $fill: ColorName; $border: ColorName }>`
@@ -49,6 +50,7 @@ export function ActionButton({
   icon,
   disabled,
   busy,
+  style,
 }: ActionButtonProps): ReactElement {
   const { colors } = useTheme();
   const { fill, border, ink } = disabled ? DISABLED : LOOKS[kind];
@@ -59,6 +61,7 @@ export function ActionButton({
       $border={border}
       disabled={disabled || busy}
       aria-busy={busy}
+      style={style}
       onPress={() => onPress()}
     >
       {busy && <ActivityIndicator color={colors[ink]} aria-hidden />}

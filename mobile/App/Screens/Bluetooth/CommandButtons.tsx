@@ -12,7 +12,7 @@ const Grid = styled.View`
   gap: ${space.s}px;
 `;
 
-const Cell = styled.View`
+const GridButton = styled(ActionButton)`
   flex: 1 1 40%;
 `;
 
@@ -29,14 +29,13 @@ export function CommandButtons({ disabled, asking, onAsk, onHistory }: CommandBu
   return (
     <Grid>
       {(['measure', 'history', 'version', 'settings'] as const).map((command) => (
-        <Cell key={command}>
-          <ActionButton
-            label={t(`bluetooth.commands.${command}`)}
-            disabled={disabled}
-            busy={command === asking}
-            onPress={command === 'history' ? onHistory : () => onAsk(command)}
-          />
-        </Cell>
+        <GridButton
+          key={command}
+          label={t(`bluetooth.commands.${command}`)}
+          disabled={disabled}
+          busy={command === asking}
+          onPress={command === 'history' ? onHistory : () => onAsk(command)}
+        />
       ))}
     </Grid>
   );

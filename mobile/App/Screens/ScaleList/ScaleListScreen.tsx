@@ -1,6 +1,6 @@
 import { type ReactElement, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { ActionButton } from 'App/Components/ActionButton';
@@ -64,21 +64,19 @@ export function ScaleListScreen({ navigation }: ScreenProps<'ScaleList'>): React
       }
       footer={
         <Actions>
-          <View style={half}>
-            <ActionButton
-              label={t('titles.addScale')}
-              disabled={!isOnline}
-              onPress={() => navigation.navigate('AddScale')}
-            />
-          </View>
-          <View style={half}>
-            <ActionButton
-              label={t('titles.redeemCode')}
-              kind="secondary"
-              disabled={!isOnline}
-              onPress={() => navigation.navigate('RedeemCode')}
-            />
-          </View>
+          <ActionButton
+            style={half}
+            label={t('titles.addScale')}
+            disabled={!isOnline}
+            onPress={() => navigation.navigate('AddScale')}
+          />
+          <ActionButton
+            style={half}
+            label={t('titles.redeemCode')}
+            kind="secondary"
+            disabled={!isOnline}
+            onPress={() => navigation.navigate('RedeemCode')}
+          />
         </Actions>
       }
     />
