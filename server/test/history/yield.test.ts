@@ -76,6 +76,12 @@ test.each([
   ['a box that came off in small pieces', { '10:50': 30, '11:40': 28.5, '11:50': 27, '12:00': 30 }, null],
   ['one low reading after a gap', { '11:00': 20, '12:00': 30.5 }, null],
   ['one low reading before a gap', { '11:00': 30, '12:00': 27, '14:00': 29.5 }, null],
+  ['an inspection that ended in a gap', { '11:00': 30, '12:00': 16, '14:00': 30, '15:00': 30 }, null],
+  [
+    'a harvest between three-hourly readings in a flow',
+    { '09:00': 30, '12:00': 31.2, '15:00': 24.2, '18:00': 25.2 },
+    -7,
+  ],
   ['a harvest soon after a gap', { '11:40': 32, '11:50': 32, '12:00': 29 }, -3],
   ['a harvest, less the frames put back', { '11:50': 30, '12:00': 24, '12:10': 25.5, '12:20': 27 }, -3],
   [
