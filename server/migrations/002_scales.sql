@@ -138,18 +138,21 @@ begin
 end $$;
 create trigger open_scale after insert on scales for each row execute function open_scale();
 
--- A scale with its maker's key works before it is added. Any other needs adding first, and one that never gave a
--- reading may have been a wrong claim.
+-- A scale with its maker's key may have stood in its owner's apiary long before it was added. Any other that never
+-- gave a reading may have been a wrong claim.
 create function release_scale() returns trigger language plpgsql
 security definer set search_path from current as $$
 begin
   insert into released_scales (imei_hash, last_owner_id, first_used_at, owned_by_others)
   select sha256(old.imei::bytea), (select id from users where id = old.owner_id),
-    case when from_maker then 'epoch' else old.created_at end, old.owned_by_others
+    case when from_maker then 'epoch'
+      else least(old.created_at, (select min(measured_at) from measurements where scale_id = old.id)) end,
+    old.owned_by_others
   from device_keys, scale_status
   where imei = old.imei and scale_id = old.id and (from_maker or latest_at is not null)
   on conflict (imei_hash) do update
-  set last_owner_id = excluded.last_owner_id, owned_by_others = excluded.owned_by_others;
+  set last_owner_id = excluded.last_owner_id, owned_by_others = excluded.owned_by_others,
+    first_used_at = least(released_scales.first_used_at, excluded.first_used_at);
   delete from device_keys where imei = old.imei and not from_maker;
   return old;
 end $$;

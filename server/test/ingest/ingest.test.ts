@@ -232,8 +232,10 @@ describe('refusals', () => {
     async (removed) => {
       const seller = await watchHive(server);
       const atSellers = [50, 51].map((grossKg) => ({ grossKg, lat: 46, lon: 14 }));
-      await seller.live(atSellers);
+      server.clock.advance(MINUTE_MS);
+      // One from before the scale was added, and one that the seller never got.
       const memory = seller.past(atSellers);
+      await seller.scale.report(memory.slice(0, 1));
       await seller.user.delete(removed === 'scale' ? seller.scale.path : '/me');
       const buyer = await watchHive(server, { imei: seller.scale.imei });
       const { body } = await buyer.user.post(`${buyer.scale.path}/backfill`, { readings: memory });
