@@ -18,7 +18,8 @@ export const alerts: Feature = async (app, context) => {
   const reviewer = await startReviewer(context);
   scheduler.add({ name: 'timed alert rules', everyMs: 2 * SECOND_MS, run: reviewer.reviewDue });
   app.addHook('onError', async (request, _reply, error) => {
-    if (request.routeOptions.url === '/ingest' && toApiError(error).status === 503) reviewer.noteRefusal();
+    if (request.routeOptions.url === '/ingest' && toApiError(error).status === 503)
+      reviewer.noteRefusal(clock.now());
   });
 
   const list = { querystring: alertQuerySchema, response: { 200: z.array(alertSchema) } };

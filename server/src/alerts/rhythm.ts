@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@beehive/core/time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@beehive/core/time';
 
 import type { RuleMemory, WatchedScale } from './watchedScale';
 
@@ -15,9 +15,10 @@ const REPORT_LATE_MS = 5 * MINUTE_MS;
  */
 export function rhythmAfterReport(rhythm: Rhythm, now: number): Rhythm {
   if (!rhythm) return { gapsS: [], at: now };
-  // One gap is no rhythm to be early against. It may be the weeks between a trial at home and the apiary.
-  const expectedMs = rhythm.gapsS.length > 1 ? usualIntervalMs(rhythm) : null;
-  const extraWithinMs = Math.min((expectedMs ?? 0) / 2, LONGEST_BURST_MS);
+  const usualMs = usualIntervalMs(rhythm) ?? 0;
+  // The days between a trial at home and the apiary are no rhythm to be early against.
+  const wasInStore = !isSettled(rhythm) && usualMs > 2 * DAY_MS;
+  const extraWithinMs = wasInStore ? 0 : Math.min(usualMs / 2, LONGEST_BURST_MS);
   if (now - rhythm.at < Math.max(MINUTE_MS, extraWithinMs)) return rhythm;
   return { gapsS: [...rhythm.gapsS, Math.round((now - rhythm.at) / SECOND_MS)].slice(-GAPS_KEPT), at: now };
 }

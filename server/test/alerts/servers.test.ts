@@ -66,18 +66,37 @@ test("the server's own outage is no scale's silence, and the evening report it m
   expect(await alive.sent('evening_report')).toHaveLength(1);
 });
 
+/** Makes the database refuse readings as a full disk does, while rows already there can still be updated. */
+async function fillDisk(server: TestServer) {
+  const run = (text: string) => sql.raw(text).execute(server.context.database.db);
+  await run(`create function no_room() returns trigger language plpgsql as 'begin raise disk_full; end';
+    create trigger no_room before insert on measurements execute function no_room()`);
+  return () => run('drop function no_room cascade');
+}
+
+test("a moment's refusal does not put off another scale's silence", async () => {
+  const { server } = await startRestartable();
+  const [alive, dead] = [await watchHive(server), await watchHive(server)];
+  for (const hive of [alive, dead]) await hive.live([50], 0);
+  const makeRoom = await fillDisk(server);
+  expect((await alive.live([50], 170)).code).toBe('disk_full');
+  await alive.wait(1);
+  await makeRoom();
+  await alive.live([50], 0);
+  for (let minute = 0; minute < 9; minute++) await alive.wait(1);
+  expect(await dead.sent()).toEqual(['scale_silent']);
+});
+
 test("hours of reports that a full disk refused are no scale's silence", async () => {
   const { server } = await startRestartable();
   const [alive, dead] = [await watchHive(server), await watchHive(server)];
   for (const hive of [alive, dead]) await hive.live([50], 0);
-  const run = (text: string) => sql.raw(text).execute(server.context.database.db);
-  await run(`create function no_room() returns trigger language plpgsql as 'begin raise disk_full; end';
-    create trigger no_room before insert on measurements execute function no_room()`);
+  const makeRoom = await fillDisk(server);
   for (let hour = 0; hour < 5; hour++) {
-    expect((await alive.live([50], 59)).code).toBe('disk_full');
-    await alive.wait(1);
+    expect((await alive.live([50], 55)).code).toBe('disk_full');
+    await alive.wait(5);
   }
-  await run('drop function no_room cascade');
+  await makeRoom();
   await alive.live([50, 50], 60);
   await alive.wait(59);
   expect([await alive.sent(), await dead.sent()]).toEqual([[], []]);
@@ -97,6 +116,14 @@ test('when the scales of ten accounts all stop at once, silence counts from when
     await dead.wait(60);
   }
   expect([await alive[0].sent(), await dead.sent()]).toEqual([[], ['scale_silent']]);
+});
+
+test('if they stay away for over a day, the beekeepers are told', async () => {
+  const { server } = await startRestartable();
+  const hives = await Promise.all(Array.from({ length: 10 }, () => watchHive(server)));
+  for (const hive of hives) await hive.live([50], 0);
+  for (const hours of [2, 22, 3]) await hives[0].wait(hours * 60);
+  expect(await hives[0].sent()).toEqual(['scale_silent']);
 });
 
 test.runIf(postgresUrl)('two servers on one database make each alert and evening report once', async () => {

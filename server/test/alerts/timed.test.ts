@@ -64,6 +64,8 @@ describe('silent scale', () => {
   test.each([
     ['switched on at a quarter to the hour', [15, 60.2], 180],
     ['tried at home two weeks before it went to the apiary', [14 * 24 * 60, 10, 10], 180],
+    ['six-hourly, with an extra report after its second', [360, 2], 1080],
+    ['updated after its second report', [60, 2, 2, 2, 54], 180],
     ['heard only twice, two weeks apart', [14 * 24 * 60], 3 * 24 * 60],
   ])('a new scale that was %s', async (_, gapsMin, silentAfterMin) => {
     const hive = await watchHive(server);
