@@ -21,9 +21,9 @@ export function applyVerdict<Type extends ConditionType>(
   }
   const { raise: payload, isRepeat, reopens, subject } = verdict;
   if (!isRepeat && isOpen(last)) log.resolve(scale.id, last.eventId, at);
-  const { alertId, raisedAt } = reopens && last ? last : { alertId: randomUUID(), raisedAt: at };
+  const alertId = reopens && last ? last.alertId : randomUUID();
   const eventId = isRepeat && last ? last.eventId : alertId;
-  scale.memory.conditions[type] = { alertId, eventId, raisedAt, status: 'holds', subject, toSend: true };
+  scale.memory.conditions[type] = { alertId, eventId, raisedAt: at, status: 'holds', subject, toSend: true };
   log.record({ id: alertId, scaleId: scale.id, eventId, type, payload });
 }
 

@@ -11,10 +11,11 @@ const LONGEST_EXTENSION_MS = HOUR_MS;
 function holdEnd(scale: WatchedScale, { raisedAt, listedAt }: OpenLoss): number {
   const { lossConfirmMin, workPauseUntil, lastReportAt, memory } = scale;
   const confirmedAt = lossConfirmMin > 0 ? raisedAt + lossConfirmMin * MINUTE_MS : 0;
-  const end = Math.max(confirmedAt, workPauseUntil ?? 0, memory.restAwaitedUntil ?? 0);
+  const end = Math.max(confirmedAt, workPauseUntil ?? 0);
   const awaitsReport = end > listedAt && (lastReportAt ?? 0) <= listedAt;
   const extension = nextReportAt(scale) - end;
-  return awaitsReport && extension > 0 && extension <= LONGEST_EXTENSION_MS ? end + extension : end;
+  const isExtended = awaitsReport && extension > 0 && extension <= LONGEST_EXTENSION_MS;
+  return Math.max(isExtended ? end + extension : end, memory.restAwaitedUntil ?? 0);
 }
 
 export function nextHoldEnd(scale: WatchedScale): number {

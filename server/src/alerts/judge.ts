@@ -56,6 +56,10 @@ export function judgeTime(log: AlertLog, scale: WatchedScale, now: number, upSin
   if (isOpen(scale.memory.conditions.moved) && moved(scale) === 'over') applyMoved(log, scale, now, 'over');
   applyVerdict(log, scale, now, 'scale_silent', scaleSilent(scale, now, upSince));
   applyVerdict(log, scale, now, 'sim_expiry', simExpiry(scale, now));
+  if ((scale.memory.restAwaitedUntil ?? Infinity) <= now) {
+    scale.memory.restAwaitedUntil = undefined;
+    sendWhatHolds(log, scale, now);
+  }
   sendOrHoldLosses(log, scale, now);
   sendIfHolding(log, scale, ['scale_silent', 'sim_expiry']);
 }
@@ -66,5 +70,11 @@ export function eveningReportAt(scale: WatchedScale): number {
 
 /** When `judgeTime` or the evening report will next have something to do, unless a report comes first. */
 export function nextReviewAt(scale: WatchedScale, upSince = 0): number {
-  return Math.min(silentAt(scale, upSince), simNoticeAt(scale), nextHoldEnd(scale), eveningReportAt(scale));
+  return Math.min(
+    silentAt(scale, upSince),
+    simNoticeAt(scale),
+    nextHoldEnd(scale),
+    eveningReportAt(scale),
+    scale.memory.restAwaitedUntil ?? Infinity,
+  );
 }

@@ -30,8 +30,9 @@ export function applyUpload(log: AlertLog, scale: WatchedScale, upload: Upload, 
     if (readings.validCount > 0 || readings.rejected.length === 0) judgeReport(log, scale, now);
   }
   // A phone sends a month in parts, oldest first, and the next part may undo what this one shows.
-  const isEarlyPart = !isReport && (upload.more || now - (scale.latestAt ?? 0) >= DAY_MS);
-  scale.memory.restAwaitedUntil = isEarlyPart ? now + AWAIT_REST_MS : undefined;
+  const isRecent = now - (scale.latestAt ?? 0) < DAY_MS;
+  const isEarlyPart = !isReport && (upload.more || !isRecent);
+  scale.memory.restAwaitedUntil = isEarlyPart && isRecent ? now + AWAIT_REST_MS : undefined;
   if (!isEarlyPart) sendWhatHolds(log, scale, now);
   scale.reviewAt = Math.min(scale.reviewAt, nextReviewAt(scale));
 

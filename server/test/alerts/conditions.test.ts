@@ -41,6 +41,18 @@ describe('low battery', () => {
     expect(await hive.alerts()).toHaveLength(1);
     expect(await hive.sent()).toEqual([]);
   });
+
+  test('what holds at a recent part is sent after ten minutes if the rest never comes', async () => {
+    const hive = await watchHive(server);
+    await hive.user.post(`${hive.scale.path}/backfill`, {
+      readings: hive.past(battery(30, 10), 5, 60),
+      more: true,
+    });
+    await hive.wait(9);
+    expect(await hive.sent()).toEqual([]);
+    await hive.wait(1);
+    expect(await hive.sent()).toEqual(['low_battery']);
+  });
 });
 
 describe('weak signal', () => {
@@ -63,6 +75,13 @@ describe('weak signal', () => {
     await hive.scale.report(hive.past(signal(...batch), 60));
     await hive.live(signal(...later, -111));
     expect(await hive.alerts()).toMatchObject([{ payload: { signalDbm: -109 }, resolvedAt: null }]);
+    expect(await hive.sent()).toEqual(['weak_signal']);
+  });
+
+  test('the day counts from when such an alert held again', async () => {
+    const hive = await watchHive(server);
+    await hive.scale.report(hive.past(signal(-108, -90, -109), 715));
+    await hive.live(signal(-90, -109), 10);
     expect(await hive.sent()).toEqual(['weak_signal']);
   });
 });
