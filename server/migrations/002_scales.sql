@@ -57,13 +57,15 @@ create table device_keys (
 
 -- A scale's memory outlives its removal, and its owner's account. This keeps it from the next owner.
 create table released_scales (
-  imei_hash bytea primary key,
+  imei_hash text primary key,
   last_owner_id uuid references users on delete set null,
   first_used_at timestamptz not null,
   -- The last owner's own, for when they add the scale again.
   owned_by_others tstzrange not null
 );
 create index on released_scales (last_owner_id);
+
+create function hash_imei(imei text) returns text language sql immutable return encode(sha256(imei::bytea), 'hex');
 
 -- Policies use `scale_id in (select id from visible_scales)`, which PostgreSQL hashes once per query.
 create view visible_scales as
@@ -133,7 +135,7 @@ begin
   insert into scale_status (scale_id) values (new.id);
   update scales set owned_by_others = case when r.last_owner_id = new.owner_id then r.owned_by_others
     else tstzrange(least(r.first_used_at, new.created_at), new.created_at, '[]') end
-  from released_scales r where scales.id = new.id and r.imei_hash = sha256(new.imei::bytea);
+  from released_scales r where scales.id = new.id and r.imei_hash = hash_imei(new.imei);
   return null;
 end $$;
 create trigger open_scale after insert on scales for each row execute function open_scale();
@@ -144,7 +146,7 @@ create function release_scale() returns trigger language plpgsql
 security definer set search_path from current as $$
 begin
   insert into released_scales (imei_hash, last_owner_id, first_used_at, owned_by_others)
-  select sha256(old.imei::bytea), (select id from users where id = old.owner_id),
+  select hash_imei(old.imei), (select id from users where id = old.owner_id),
     case when from_maker then 'epoch'
       else least(old.created_at, (select min(measured_at) from measurements where scale_id = old.id)) end,
     old.owned_by_others
