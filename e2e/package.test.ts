@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { cp, mkdir, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { cp, mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -42,6 +42,18 @@ async function commitCopy(dir: string) {
   return `git+${pathToFileURL(repository)}`;
 }
 
+async function installGlobally(home: string, source: string) {
+  await run(home, 'npm', 'install', '--global', '--prefix', home, '--prefer-offline', source);
+  return { bin: 'bin', modules: `lib/node_modules/${manifest.name}/node_modules` };
+}
+
+/** With `--global`, the npm that prepares a git source would write the same folder as the one that installs it. */
+async function installInFolder(home: string, source: string) {
+  await writeFile(path.join(home, 'package.json'), '{}');
+  await run(home, 'npm', 'install', '--prefer-offline', '--no-audit', source);
+  return { bin: 'node_modules/.bin', modules: 'node_modules' };
+}
+
 test("the package's dependencies are exactly the libraries that the server imports", async () => {
   await build('server');
   const bundle = await readFile(path.join(ROOT, manifest.bin['beehive-scale']), 'utf8');
@@ -51,21 +63,20 @@ test("the package's dependencies are exactly the libraries that the server impor
 });
 
 test.each([
-  ['npm pack', pack],
-  ['a git URL', commitCopy],
+  ['npm pack', pack, installGlobally],
+  ['a git URL', commitCopy, installInFolder],
 ])(
   'installed from %s, the command serves the portal, takes a reading and raises an alert',
-  async (_source, prepare) => {
+  async (_source, prepare, install) => {
     const dir = await mkdtemp(path.join(tmpdir(), 'beehive-package-'));
     onTestFinished(() => rm(dir, { recursive: true, force: true }));
     const home = path.join(dir, 'home');
     await mkdir(home);
-    const install = ['install', '--global', '--install-links', '--prefix', home, '--prefer-offline'];
-    await run(home, 'npm', ...install, await prepare(dir));
-    const libraries = await readdir(path.join(home, 'lib/node_modules', manifest.name, 'node_modules'));
+    const { bin, modules } = await install(home, await prepare(dir));
+    const libraries = await readdir(path.join(home, modules));
     expect(libraries.filter((name) => /react|metro|^@beehive/.test(name))).toEqual([]);
 
-    const command = [path.join(home, 'bin/beehive-scale')];
+    const command = [path.join(home, bin, 'beehive-scale')];
     const server = await startServerProcess({ command, cwd: home });
     onTestFinished(server.remove);
     const page = await fetch(server.url);

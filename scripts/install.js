@@ -19,7 +19,7 @@ const isComplete = Object.entries(packagesIn('package-lock.json')).every(
 
 if (!isComplete) {
   console.log('Installing the libraries. The first time, this takes a minute or two.');
-  // During a global install from a git URL, npm hands --global down to this script.
+  // During a global install, npm hands --global down to this script.
   const install = 'npm install --global=false --no-save --include=dev --ignore-scripts --loglevel=error';
   process.exitCode = spawnSync(install, { shell: true, stdio: 'inherit' }).status ?? 1;
 }
