@@ -29,8 +29,9 @@ export function recordLoss(log: AlertLog, scale: WatchedScale, loss: OpenLoss): 
   log.record({ id, scaleId: scale.id, eventId: id, type, payload, heldUntil });
 }
 
-function isRecent(drop: Drop, now: number): boolean {
-  return now - drop.to.at < SEND_WITHIN_MS;
+/** Whether what was measured `at` is still worth a message. */
+export function isRecent(at: number, now: number): boolean {
+  return now - at < SEND_WITHIN_MS;
 }
 
 function raise(log: AlertLog, scale: WatchedScale, type: LossType, drop: Drop, now: number): void {
@@ -41,8 +42,8 @@ function raise(log: AlertLog, scale: WatchedScale, type: LossType, drop: Drop, n
     raisedAt: drop.to.at,
     backAtG: drop.from.grossG - scale.lossThresholdG / 2,
     listedAt: now,
-    isTooOld: !isRecent(drop, now),
-    toSend: isRecent(drop, now),
+    isTooOld: !isRecent(drop.to.at, now),
+    toSend: isRecent(drop.to.at, now),
     heldUntil: null,
   };
   scale.memory.losses.push(loss);
@@ -80,7 +81,7 @@ export function followWeight(log: AlertLog, scale: WatchedScale, weighing: Weigh
   if (sudden && ongoing?.type !== 'sudden_loss') return raise(log, scale, 'sudden_loss', sudden, now);
   if (!ongoing) return drop ? raise(log, scale, 'gradual_loss', drop, now) : undefined;
 
-  if (drop && ongoing.isTooOld && isRecent(drop, now))
+  if (drop && ongoing.isTooOld && isRecent(drop.to.at, now))
     Object.assign(ongoing, { isTooOld: false, toSend: true });
   const aboveLowG = weighing.grossG - ongoing.to.grossG;
   if (drop) ongoing.risenAt = undefined;

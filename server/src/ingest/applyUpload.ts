@@ -1,8 +1,9 @@
 import type { DeviceCommand } from '@beehive/core/api/ingest';
-import { DAY_MS, MINUTE_MS } from '@beehive/core/time';
+import { MINUTE_MS } from '@beehive/core/time';
 
 import type { AlertLog } from '../alerts/alertLog';
 import { judgeReading, judgeReport, nextReviewAt, sendWhatHolds } from '../alerts/judge';
+import { isRecent } from '../alerts/losses';
 import type { WatchedScale } from '../alerts/watchedScale';
 import { takeSilenceCommand } from './deviceReply';
 import type { Batch } from './insertReadings';
@@ -30,9 +31,9 @@ export function applyUpload(log: AlertLog, scale: WatchedScale, upload: Upload, 
     if (readings.validCount > 0 || readings.rejected.length === 0) judgeReport(log, scale, now);
   }
   // A phone sends a month in parts, oldest first, and the next part may undo what this one shows.
-  const isRecent = now - (scale.latestAt ?? 0) < DAY_MS;
-  const isEarlyPart = !isReport && (upload.more || !isRecent);
-  scale.memory.restAwaitedUntil = isEarlyPart && isRecent ? now + AWAIT_REST_MS : undefined;
+  const endsRecently = isRecent(scale.latestAt ?? 0, now);
+  const isEarlyPart = !isReport && (upload.more || !endsRecently);
+  scale.memory.restAwaitedUntil = isEarlyPart && endsRecently ? now + AWAIT_REST_MS : undefined;
   if (!isEarlyPart) sendWhatHolds(log, scale, now);
   scale.reviewAt = Math.min(scale.reviewAt, nextReviewAt(scale));
 

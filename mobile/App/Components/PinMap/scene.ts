@@ -4,7 +4,7 @@ import type { ColorName } from 'App/Theme';
 
 /** What a map shows: where the scale is, and where it should stay. */
 export interface Scene {
-  current: Position;
+  current: NonNullable<Scale['lastFix']>;
   home?: Position & { radiusM: number };
 }
 

@@ -22,7 +22,6 @@ export function LocationScreen({ scale }: ScaleProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const { lastFix: current } = scale;
   const scene = sceneOf(scale);
   const refresh = (): Promise<void> => refreshScales(scale.id);
 
@@ -36,7 +35,7 @@ export function LocationScreen({ scale }: ScaleProps): ReactElement {
     </>
   );
 
-  if (!current || !scene) {
+  if (!scene) {
     return (
       <Page onRefresh={refresh}>
         <EmptyState icon="map-marker-off-outline" title={t('location.none')} hint={t('location.noneHint')} />
@@ -45,7 +44,7 @@ export function LocationScreen({ scale }: ScaleProps): ReactElement {
     );
   }
 
-  const { home } = scene;
+  const { current, home } = scene;
   const away = isAway(scene);
   const distance = format.metres(home && distanceM(home, current));
   const isOwner = scale.role === 'owner';

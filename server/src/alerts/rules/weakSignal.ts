@@ -13,7 +13,7 @@ export function weakSignal({ memory }: WatchedScale, { at, signalDbm }: Reading)
   if (signalDbm >= WEAK_SIGNAL_BELOW_DBM) return 'eased';
   const last = memory.conditions.weak_signal;
   const raisedToday = last !== undefined && at - last.raisedAt < DAY_MS;
-  // The day's one alert may have ended inside a batch, before anyone was told.
   if ((raisedToday && !last.toSend) || isOpen(last)) return 'holds';
+  // The day's one alert may have ended inside a batch, before anyone was told.
   return { raise: { measuredAt: isoTime(at), signalDbm }, reopens: raisedToday };
 }
